@@ -1,0 +1,2 @@
+/** Longer text is not parsed. */
+export const MAX_LINK_TEXT_LENGTH = 20_000;
