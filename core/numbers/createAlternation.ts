@@ -6,12 +6,18 @@ const SPACED_SCRIPT_LETTER = /[a-zа-яё]/;
  */
 export function createAlternation(terms: Iterable<string>): string {
   const longestFirst = [...terms].sort((first, second) => second.length - first.length);
-  return `(?:${longestFirst.map(createTermPattern).join('|')})`;
+  // One character class spares a backtracking engine from trying every term at every index.
+  const initials = [...new Set(longestFirst.map((term) => term.charAt(0)))].join('');
+  return `(?:(?=[${escapeRegex(initials)}])(?:${longestFirst.map(createTermPattern).join('|')}))`;
 }
 
 function createTermPattern(term: string): string {
   const letter = SPACED_SCRIPT_LETTER.source;
   const startBoundary = SPACED_SCRIPT_LETTER.test(term.charAt(0)) ? `(?<!${letter})` : '';
   const endBoundary = SPACED_SCRIPT_LETTER.test(term.slice(-1)) ? `(?!${letter})` : '';
-  return startBoundary + term.replace(/[$()*+.?[\\\]^{|}]/g, '\\$&') + endBoundary;
+  return startBoundary + escapeRegex(term) + endBoundary;
+}
+
+function escapeRegex(text: string): string {
+  return text.replace(/[$()*+.?[\\\]^{|}-]/g, '\\$&');
 }

@@ -60,7 +60,12 @@ const CURRENCY_REGEX = new RegExp(CURRENCY_PATTERN, 'g');
  * or `null` if it has no marker.
  */
 export function findCurrencies(normalisedText: string): string[] | null {
-  const [firstCodes, ...otherCodes] = (normalisedText.match(CURRENCY_REGEX) ?? []).map(getCodes);
+  return intersectCurrencies((normalisedText.match(CURRENCY_REGEX) ?? []).map(getCodes));
+}
+
+/** Returns the codes that occur in all of `codeLists`, or `null` if there is no list. */
+export function intersectCurrencies(codeLists: string[][]): string[] | null {
+  const [firstCodes, ...otherCodes] = codeLists;
   return firstCodes?.filter((code) => otherCodes.every((codes) => codes.includes(code))) ?? null;
 }
 

@@ -1,0 +1,113 @@
+import * as fc from 'fast-check';
+
+import extendedMessages from '@/__tests__/fixtures/listing-messages-extended.json';
+import listingMessages from '@/__tests__/fixtures/listing-messages.json';
+import { parseListingMessage } from '@/core/listings/parseListingMessage';
+
+function parseFixture({ input, language }) {
+  const details = parseListingMessage(input, language);
+  return { ...details, areaSqM: details.areaSqM && Number(details.areaSqM.toFixed(2)) };
+}
+
+function calculateRecall(field) {
+  const fixtures = extendedMessages.filter(({ expected }) => expected[field] !== null);
+  const matches = fixtures.filter(
+    (fixture) => parseFixture(fixture)[field] === fixture.expected[field],
+  );
+  return matches.length / fixtures.length;
+}
+
+describe('parseListingMessage', () => {
+  it.each(listingMessages)('reads fixture $id', (fixture) => {
+    expect(parseFixture(fixture)).toEqual(fixture.expected);
+  });
+
+  it.each(listingMessages)('reads fixture $id under a Russian interface', (fixture) => {
+    expect(parseFixture({ ...fixture, language: 'ru' })).toEqual(fixture.expected);
+  });
+
+  it.each(extendedMessages)('returns no wrong value for fixture $id', (fixture) => {
+    const { areaSqM, price, currency } = parseFixture(fixture);
+
+    expect([null, fixture.expected.areaSqM]).toContain(areaSqM);
+    expect([null, fixture.expected.price]).toContain(price);
+    expect([null, fixture.expected.currency]).toContain(currency);
+  });
+
+  it('finds at least 90% of the areas in the extended fixtures', () => {
+    expect(calculateRecall('areaSqM')).toBeGreaterThanOrEqual(0.9);
+  });
+
+  it('finds at least 85% of the prices in the extended fixtures', () => {
+    expect(calculateRecall('price')).toBeGreaterThanOrEqual(0.85);
+  });
+
+  it('ignores numbers in a URL', () => {
+    expect(parseListingMessage('https://example.com/5-acres?price=$90000', 'en')).toEqual({
+      areaSqM: null,
+      price: null,
+      currency: null,
+    });
+  });
+
+  it.each([
+    ['4 ไร่ ราคา 2 ล้าน ไร่ละ 5 แสน', 2_000_000],
+    ['300평 매매가 3억 평당 100만', 300_000_000],
+  ])('does not read the total before a unit price as an area in %s', (text, expected) => {
+    expect(parseListingMessage(text, 'en').price).toBe(expected);
+  });
+
+  it.each([
+    ['ขาย 2 ล้านสามารถต่อรองได้', 2_000_000],
+    ['매매가 3억이고 남향입니다', 300_000_000],
+    ['售价300万三通一平', 3_000_000],
+  ])('does not read the first syllable of a word as a digit in %s', (text, expected) => {
+    expect(parseListingMessage(text, 'en').price).toBe(expected);
+  });
+
+  it.each([
+    '300평 계약금 10% 2,000만원',
+    '3 acres. Taxes 2025: $1,200',
+    'ราคาประเมินปี 2568 ไร่ละ 400,000 บาท ที่ 5 ไร่',
+  ])('returns no price when a number separates another amount from its label in %s', (text) => {
+    expect(parseListingMessage(text, 'en').price).toBeNull();
+  });
+
+  it('returns no price when a reduced amount omits the unit of the old price', () => {
+    expect(parseListingMessage('8 ไร่ จากไร่ละ 400,000 ลดเหลือ 350,000', 'th').price).toBeNull();
+  });
+
+  it('returns no price when the total contradicts the unit price', () => {
+    expect(parseListingMessage('10 ไร่ ไร่ละ 5 แสน รวม 2 ล้าน', 'th').price).toBeNull();
+  });
+
+  it('returns no area when a space may separate two numbers', () => {
+    expect(parseListingMessage('ติดทางหลวง 118 200 ตร.ว.', 'th').areaSqM).toBeNull();
+  });
+
+  it('takes the currency of 元 from the interface language when the script does not tell', () => {
+    expect(parseListingMessage('50坪 售800000元', 'zh-Hant').currency).toBe('TWD');
+  });
+
+  it('returns null or a finite positive value for any token sequence', () => {
+    const unit = fc.constantFrom(
+      ...'0159.,-/ \n$万억坪',
+      '000',
+      'ไร่',
+      'ละ',
+      'ล้าน',
+      'ราคา',
+      'acres',
+    );
+    fc.assert(
+      fc.property(fc.string({ unit, size: 'medium' }), (text) => {
+        const { areaSqM, price } = parseListingMessage(text, 'en');
+        const invalidValues = [areaSqM, price].filter(
+          (value) => value !== null && !(value > 0 && value < Infinity),
+        );
+        expect(invalidValues).toEqual([]);
+      }),
+      { seed: 2567, numRuns: 500 },
+    );
+  });
+});

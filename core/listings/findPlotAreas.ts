@@ -1,0 +1,91 @@
+import {
+  APPROXIMATION_REGEX,
+  BUILDING_LABEL_REGEX,
+  BUILDING_SUFFIX_REGEX,
+  DWELLING_REGEX,
+  LAND_LABEL_REGEX,
+  OTHER_AREA_LABEL_REGEX,
+  OTHER_AREA_SUFFIX_REGEX,
+} from './areaKeywords';
+import { type ListingUnit, SQ_M_PER_LISTING_UNIT } from './areaUnitTerms';
+import type { Quantity } from './findQuantities';
+
+export interface Area extends Quantity {
+  /** The last unit, if the area has several parts. */
+  unit: ListingUnit;
+  areaSqM: number | null;
+}
+
+const SUBUNITS: Partial<Record<ListingUnit, ListingUnit[]>> = {
+  rai: ['ngan', 'squareWah'],
+  ngan: ['squareWah'],
+  hectare: ['sotka'],
+};
+const FLOOR_AREA_UNITS: ListingUnit[] = ['squareMetre', 'squareFoot', 'tsubo', 'pyeong'];
+const PART_CONNECTOR_REGEX = /^[ ,]*(?:and|กับ|и)? ?$/;
+/** A last part without a known unit: "2 ไร่ 1 งาน 50", "3亩5分". */
+const UNKNOWN_PART_REGEX = /^ ?\d{1,2}(?:$|\n| ราคา| ขาย)|^[\d.一二三四五六七八九]+分/;
+/** The relative difference that rounding causes when one area is stated in two units. */
+const CONVERSION_TOLERANCE = 0.02;
+
+/** Returns the areas that may be the plot's, the most precise first. */
+export function findPlotAreas(quantities: Quantity[], message: string): Area[] {
+  const hasDwelling = DWELLING_REGEX.test(message);
+  const areas = mergeAreaParts(quantities).filter(
+    (area) => !isOtherArea(area) && !isFloorArea(area, hasDwelling),
+  );
+
+  const exactAreas = areas.filter((area) => !APPROXIMATION_REGEX.test(area.textBefore));
+  const preferredArea =
+    exactAreas.find((area) => area.unit === 'squareMetre') ?? exactAreas[0] ?? areas[0];
+  if (!preferredArea) return [];
+
+  return [preferredArea, ...areas.filter((area) => area !== preferredArea)];
+}
+
+/** Returns whether the areas differ by more than a conversion between their units explains. */
+export function hasConflictingAreas([firstArea, ...otherAreas]: Area[]): boolean {
+  return firstArea !== undefined && otherAreas.some((area) => !isSameArea(area, firstArea));
+}
+
+/** Joins "2 ไร่", "1 งาน" and "50 วา" into one area. */
+function mergeAreaParts(quantities: Quantity[]): Area[] {
+  const areas: Area[] = [];
+  quantities.forEach((quantity, index) => {
+    const { unit, value, textBefore, textAfter } = quantity;
+    if (!unit) return;
+
+    const isIndefinite = value === null || UNKNOWN_PART_REGEX.test(textAfter);
+    const partSqM = isIndefinite ? null : value * SQ_M_PER_LISTING_UNIT[unit];
+    const area = quantities[index - 1]?.unit && areas.at(-1);
+    if (area && SUBUNITS[area.unit]?.includes(unit) && PART_CONNECTOR_REGEX.test(textBefore)) {
+      const areaSqM = area.areaSqM === null || partSqM === null ? null : area.areaSqM + partSqM;
+      Object.assign(area, { unit, textAfter, areaSqM });
+    } else {
+      areas.push({ ...quantity, unit, areaSqM: partSqM });
+    }
+  });
+  return areas;
+}
+
+function isOtherArea({ label, textAfter }: Area): boolean {
+  return OTHER_AREA_LABEL_REGEX.test(label) || OTHER_AREA_SUFFIX_REGEX.test(textAfter);
+}
+
+function isFloorArea({ unit, label, textAfter }: Area, hasDwelling: boolean): boolean {
+  if (!FLOOR_AREA_UNITS.includes(unit)) return false;
+
+  // The keyword nearest to the number decides: "house on a plot of 800 sqm".
+  const labelParts = label.split(BUILDING_LABEL_REGEX);
+  const hasLandLabel = LAND_LABEL_REGEX.test(labelParts.at(-1) ?? '');
+  const hasBuildingLabel = labelParts.length > 1;
+  return (
+    BUILDING_SUFFIX_REGEX.test(textAfter) || (!hasLandLabel && (hasBuildingLabel || hasDwelling))
+  );
+}
+
+function isSameArea(first: Area, second: Area): boolean {
+  if (!first.areaSqM || !second.areaSqM) return false;
+  const tolerance = first.unit === second.unit ? 0 : CONVERSION_TOLERANCE;
+  return Math.abs(first.areaSqM / second.areaSqM - 1) <= tolerance;
+}
