@@ -1,3 +1,4 @@
+import { roundToDigits } from '@/core/numbers/roundToDigits';
 import type { UnitSystem } from '@/core/settings/settings';
 
 export const SQ_M_PER_UNIT = {
@@ -16,14 +17,16 @@ export const SQ_M_PER_UNIT = {
 
 export type AreaUnit = keyof typeof SQ_M_PER_UNIT;
 
+export type PriceUnit = Exclude<AreaUnit, 'ngan'>;
+
 interface SystemUnits {
-  /** One input field each, largest first. Price per area is shown in the first. */
-  entryUnits: [AreaUnit, ...AreaUnit[]];
-  /** The units that a seller quotes a price in. */
-  priceUnits: AreaUnit[];
+  /** One input field each, largest first. */
+  entryUnits: AreaUnit[];
+  /** The units that a seller quotes a price in. Price per area is shown in the first. */
+  priceUnits: PriceUnit[];
 }
 
-export const UNITS_BY_SYSTEM: Record<UnitSystem, SystemUnits> = {
+export const UNITS_BY_SYSTEM = {
   thai: { entryUnits: ['rai', 'ngan', 'squareWah'], priceUnits: ['rai', 'squareWah'] },
   metric: { entryUnits: ['hectare', 'squareMetre'], priceUnits: ['hectare', 'squareMetre'] },
   imperial: { entryUnits: ['acre'], priceUnits: ['acre'] },
@@ -32,10 +35,20 @@ export const UNITS_BY_SYSTEM: Record<UnitSystem, SystemUnits> = {
   ping: { entryUnits: ['ping'], priceUnits: ['ping'] },
   mu: { entryUnits: ['mu'], priceUnits: ['mu'] },
   sotka: { entryUnits: ['sotka'], priceUnits: ['sotka'] },
-};
+} as const satisfies Record<UnitSystem, SystemUnits>;
 
-export function getLargestUnit(unitSystem: UnitSystem): AreaUnit {
+type SingleValueSystem = Exclude<UnitSystem, 'thai'>;
+type DisplayUnit = (typeof UNITS_BY_SYSTEM)[SingleValueSystem]['entryUnits'][number];
+
+/** Returns the unit in which a system other than the Thai one shows `areaSqM`. */
+export function getDisplayUnit(areaSqM: number, unitSystem: SingleValueSystem): DisplayUnit {
+  const isBelowHectare = roundToDigits(areaSqM, 2) < SQ_M_PER_UNIT.hectare;
+  if (unitSystem === 'metric' && isBelowHectare) return 'squareMetre';
   return UNITS_BY_SYSTEM[unitSystem].entryUnits[0];
+}
+
+export function getMainPriceUnit(unitSystem: UnitSystem): PriceUnit {
+  return UNITS_BY_SYSTEM[unitSystem].priceUnits[0];
 }
 
 export function calculatePricePerUnit(price: number, areaSqM: number, unit: AreaUnit): number {
@@ -44,5 +57,5 @@ export function calculatePricePerUnit(price: number, areaSqM: number, unit: Area
 
 /** Returns the total price, rounded to two decimal places. */
 export function calculateTotalPrice(pricePerUnit: number, areaSqM: number, unit: AreaUnit): number {
-  return Math.round(((pricePerUnit * areaSqM) / SQ_M_PER_UNIT[unit]) * 100) / 100;
+  return roundToDigits((pricePerUnit * areaSqM) / SQ_M_PER_UNIT[unit], 2);
 }

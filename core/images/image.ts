@@ -3,8 +3,8 @@ import { z } from 'zod';
 import { latitudeSchema, longitudeSchema } from '@/core/geo/coordinates';
 
 export type ImageKind = 'photo' | 'deedScan';
+export type ImageSource = 'camera' | 'library';
 
-/** The sandbox directory of each kind. A file's path is `<directory>/<image ID>.jpg`. */
 export const IMAGE_DIRECTORIES: Record<ImageKind, string> = { photo: 'photos', deedScan: 'deeds' };
 
 const imageFileSchema = z.object({
@@ -38,3 +38,7 @@ export type ImageFile = z.infer<typeof imageFileSchema>;
 export type ImportedImage = z.infer<typeof importedImageSchema>;
 export type Photo = z.infer<typeof photoSchema>;
 export type DeedScan = z.infer<typeof deedScanSchema>;
+
+export function getImageFilePath(kind: ImageKind, imageId: string): string {
+  return `${IMAGE_DIRECTORIES[kind]}/${imageId}.jpg`;
+}

@@ -1,6 +1,12 @@
 import { z } from 'zod';
 
-import { latitudeSchema, longitudeSchema } from '@/core/geo/coordinates';
+import {
+  type Coordinates,
+  coordinatesSchema,
+  getCoordinates,
+  latitudeSchema,
+  longitudeSchema,
+} from '@/core/geo/coordinates';
 import type { DeedScan, Photo } from '@/core/images/image';
 import { currencySchema, UNIT_SYSTEMS } from '@/core/settings/settings';
 import type { Visit } from '@/core/visits/visit';
@@ -56,6 +62,11 @@ export const plotSchema = z.object({
   updatedAt: z.iso.datetime(),
 });
 
+export const plotLocationSchema = coordinatesSchema.extend({
+  accuracyM: plotSchema.shape.accuracyM,
+});
+
+export type PlotLocation = z.infer<typeof plotLocationSchema>;
 export type Plot = z.infer<typeof plotSchema>;
 export type AreaEntry = z.infer<typeof areaEntrySchema>;
 
@@ -108,4 +119,19 @@ export function createPlot(fields: RequiredPlotFields & PlotChanges): Plot {
     updatedAt: fields.createdAt,
     ...fields,
   };
+}
+
+export function getPlotLocation(plot: Plot): PlotLocation | null {
+  const coordinates = getCoordinates(plot);
+  return coordinates && { ...coordinates, accuracyM: plot.accuracyM };
+}
+
+/** A manual pin has no accuracy. */
+export function getPinLocation({ lat, lng }: Coordinates): PlotLocation {
+  return { lat, lng, accuracyM: null };
+}
+
+/** A manual pin also ends the resolution of the source link. */
+export function getPinChanges(pin: Coordinates): PlotChanges {
+  return { ...getPinLocation(pin), linkStatus: null };
 }

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
 export const WEATHER_CONDITIONS = ['sunny', 'cloudy', 'rain', 'storm', 'hot', 'windy'] as const;
-export const MAX_RATING = 5;
+export const RATINGS = [1, 2, 3, 4, 5] as const;
+export const MAX_RATING = RATINGS.length;
 
 export type Weather = (typeof WEATHER_CONDITIONS)[number];
 
@@ -21,3 +22,6 @@ export const visitSchema = z.object({
 });
 
 export type Visit = z.infer<typeof visitSchema>;
+
+/** The fields that the user edits. */
+export type VisitFields = Omit<Visit, 'id' | 'plotId' | 'createdAt'>;

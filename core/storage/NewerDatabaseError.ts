@@ -1,0 +1,4 @@
+/** The database has migrations that this version of the app does not know. */
+export class NewerDatabaseError extends Error {
+  override readonly name = 'NewerDatabaseError';
+}
