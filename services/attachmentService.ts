@@ -1,0 +1,89 @@
+import type { SqlConnection } from '@/core/dependencies/sqlConnection';
+import type { ImageRequest } from '@/core/forms/unfinishedForm';
+import type { ImageKind, ImageSource, ImportedImage } from '@/core/images/image';
+import * as deedScanRepository from '@/database/deedScanRepository';
+import * as formRepository from '@/database/formRepository';
+import * as imageRequestRepository from '@/database/imageRequestRepository';
+import * as photoRepository from '@/database/photoRepository';
+
+import { importImages, type ImportResult, runWithSpaceCheck } from './importImages';
+import { runDeletingTransaction } from './runDeletingTransaction';
+import type { ServiceContext } from './serviceContext';
+
+/** Adds photos and deed scans to plots and to unfinished forms, and deletes saved ones. */
+export interface AttachmentService {
+  /** Opens `source` and adds the result to the plot or the stored form that `request` names. */
+  addImages: (source: ImageSource, request: ImageRequest) => Promise<ImportResult>;
+  /** Completes an `addImages` call that was interrupted when the system ended the app. */
+  recoverPendingImages: () => Promise<ImportResult>;
+  deleteImage: (plotId: string, kind: ImageKind, imageId: string) => Promise<void>;
+}
+
+async function attachImages(
+  sql: SqlConnection,
+  { kind, formId, plotId }: ImageRequest,
+  images: ImportedImage[],
+): Promise<void> {
+  if (plotId === null) {
+    const form = (await formRepository.listForms(sql)).find(({ id }) => id === formId);
+    if (!form) throw new Error(`no unfinished form has formId ${formId}`);
+    await formRepository.upsertForm(sql, { ...form, images: [...form.images, ...images] });
+  } else if (kind === 'deedScan') {
+    await deedScanRepository.appendDeedScans(sql, plotId, images);
+  } else {
+    for (const image of images) {
+      await photoRepository.insertPhoto(sql, {
+        ...image,
+        plotId,
+        ownerType: 'plot',
+        ownerId: plotId,
+      });
+    }
+  }
+}
+
+export function createAttachmentService(context: ServiceContext): AttachmentService {
+  const { database, fileStore, photoSource } = context;
+
+  async function completeRequest(request: ImageRequest, images: ImportedImage[]): Promise<void> {
+    try {
+      await database.runTransaction(async (sql) => {
+        await imageRequestRepository.deleteImageRequest(sql);
+        await attachImages(sql, request, images);
+      });
+    } catch (error) {
+      await fileStore.deleteFiles(images.map((image) => image.filePath));
+      throw error;
+    }
+  }
+
+  return {
+    async addImages(source, request) {
+      // Android can destroy the activity behind the picker, and its result does not name an owner.
+      await database.runTransaction((sql) => imageRequestRepository.setImageRequest(sql, request));
+      const launchPicker =
+        source === 'camera' ? photoSource.launchCamera : photoSource.launchLibrary;
+      const pickedImages = await runWithSpaceCheck(fileStore, launchPicker);
+      const result = await importImages(context, pickedImages, request.kind);
+      await completeRequest(request, result.images);
+      return result;
+    },
+
+    async recoverPendingImages() {
+      const request = await database.runQuery(imageRequestRepository.findImageRequest);
+      if (!request) return { images: [], error: null };
+      // After process death the picker can reject, which equals having no result.
+      const pickedImages = await photoSource.getPendingImages().catch(() => []);
+      const result = await importImages(context, pickedImages, request.kind);
+      await completeRequest(request, result.images);
+      return result;
+    },
+
+    deleteImage: (plotId, kind, imageId) =>
+      runDeletingTransaction(context, (sql) =>
+        kind === 'photo'
+          ? photoRepository.deletePhotos(sql, [imageId])
+          : deedScanRepository.deleteDeedScans(sql, plotId, [imageId]),
+      ),
+  };
+}
