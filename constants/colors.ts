@@ -51,3 +51,14 @@ export const DARK_COLORS: Colors = {
   overlay: '#16202acc',
   onOverlay: '#ffffff',
 };
+
+/** The first-run illustration. */
+export const LANDSCAPE_COLORS = {
+  sky: '#7fb5ee',
+  haze: '#dcebf7',
+  farHills: '#a3b8d0',
+  nearHills: '#809bb8',
+  trees: '#4b7a56',
+  farField: '#94be58',
+  nearField: '#55902b',
+};

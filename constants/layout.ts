@@ -6,7 +6,20 @@ export const ICON_SIZE = { sm: 16, md: 20, lg: 24, xl: 56 } as const;
 
 export const CARD_SHADOW = '0 1px 3px rgba(22, 32, 42, 0.1)';
 
+export const PRESSED_OPACITY = 0.7;
+
+export const FIELD_HEIGHT = 50;
+
 export const MIN_TOUCH_TARGET = 48;
+
+/** The style of a button that holds one icon. */
+export const ROUND_TOUCH_TARGET = {
+  alignItems: 'center',
+  justifyContent: 'center',
+  width: MIN_TOUCH_TARGET,
+  height: MIN_TOUCH_TARGET,
+  borderRadius: MIN_TOUCH_TARGET / 2,
+} as const;
 
 /** From this font scale, rows and button pairs stack. */
 export const LARGE_TEXT_FONT_SCALE = 1.3;

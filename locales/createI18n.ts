@@ -1,0 +1,20 @@
+// Hermes has no Intl.PluralRules, without which i18next uses English plural rules everywhere.
+import 'intl-pluralrules';
+
+import { createInstance, type i18n } from 'i18next';
+
+import type { Language } from '@/core/settings/settings';
+
+import { ENGLISH } from './english';
+
+export function createI18n(language: Language): i18n {
+  const instance = createInstance({
+    lng: language,
+    fallbackLng: 'en',
+    resources: { en: { translation: ENGLISH } },
+    initAsync: false,
+    interpolation: { escapeValue: false },
+  });
+  void instance.init();
+  return instance;
+}

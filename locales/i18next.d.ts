@@ -1,0 +1,7 @@
+import type { ENGLISH } from './english';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof ENGLISH };
+  }
+}
