@@ -1,0 +1,3 @@
+export function ComparePickerScreen(): null {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { PlotSummary } from '@/core/plots/plot';
+
+export function useSharePlots(): (plots: PlotSummary[]) => void {
+  return () => {};
+}

@@ -1,0 +1,30 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useShowSnackbar } from '@/context/SnackbarContext';
+import { getPhotoErrorMessage } from '@/locales/errorMessages';
+import type { Launch } from '@/services/launchDiary';
+
+/** Keeps the directory scan from competing with the first screen. */
+const ORPHAN_SCAN_DELAY_MS = 5000;
+
+/** Reports a failed photo recovery, and deletes the files that earlier launches left behind. */
+export function useLaunchTasks({ services, imageRecoveryError }: Launch): void {
+  const { t } = useTranslation();
+  const showSnackbar = useShowSnackbar();
+  const showPhotoError = useEffectEvent((error: unknown) =>
+    showSnackbar(getPhotoErrorMessage(t, error)),
+  );
+
+  useEffect(() => {
+    if (imageRecoveryError) showPhotoError(imageRecoveryError);
+  }, [imageRecoveryError]);
+
+  useEffect(() => {
+    const timer = setTimeout(() => {
+      // A failure only leaves the files for the next launch.
+      services.diskService.deleteOrphanFiles().catch(() => {});
+    }, ORPHAN_SCAN_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [services]);
+}

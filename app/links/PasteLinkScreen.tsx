@@ -1,0 +1,3 @@
+export function PasteLinkScreen(): null {
+  return null;
+}

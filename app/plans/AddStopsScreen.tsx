@@ -1,0 +1,3 @@
+export function AddStopsScreen(): null {
+  return null;
+}

@@ -1,0 +1,7 @@
+import type { FC } from 'react';
+
+interface AddToPlanButtonProps {
+  plotId: string;
+}
+
+export const AddToPlanButton: FC<AddToPlanButtonProps> = () => null;

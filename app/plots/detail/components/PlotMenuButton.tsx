@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useSharePlots } from '@/app/compare/hooks/useSharePlots';
+import { useStackNavigation } from '@/app/navigation/routes';
+import { IconButton } from '@/components/IconButton';
+import { ActionSheet, type SheetAction } from '@/components/overlays/ActionSheet';
+import { ConfirmDialog } from '@/components/overlays/ConfirmDialog';
+import { useServices } from '@/context/ServicesContext';
+import type { PlotDetail } from '@/core/plots/plot';
+import { useAction } from '@/hooks/useAction';
+import { useDisclosure } from '@/hooks/useDisclosure';
+import { usePlotTexts } from '@/hooks/usePlotTexts';
+
+interface PlotMenuButtonProps {
+  plot: PlotDetail;
+}
+
+export function PlotMenuButton({ plot }: PlotMenuButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const { plotService } = useServices();
+  const { name } = usePlotTexts(plot);
+  const sharePlots = useSharePlots();
+  const menu = useDisclosure();
+  const deleteDialog = useDisclosure();
+
+  const archiveAction = useAction(() => plotService.archivePlot(plot.id));
+  const unarchiveAction = useAction(() => plotService.unarchivePlot(plot.id));
+  const deleteAction = useAction(async () => {
+    await plotService.deletePlot(plot.id);
+    navigation.goBack();
+  });
+
+  const actions: SheetAction[] = [
+    {
+      icon: 'share-variant-outline',
+      label: t('plotDetail.share'),
+      onPress: () => sharePlots([plot]),
+    },
+    plot.status === 'archived'
+      ? {
+          icon: 'archive-arrow-up-outline',
+          label: t('plotDetail.unarchive'),
+          onPress: unarchiveAction.run,
+        }
+      : {
+          icon: 'archive-arrow-down-outline',
+          label: t('plotDetail.archive'),
+          onPress: archiveAction.run,
+        },
+    {
+      icon: 'trash-can-outline',
+      label: t('plotDetail.delete'),
+      isDestructive: true,
+      onPress: deleteDialog.open,
+    },
+  ];
+
+  return (
+    <>
+      <IconButton icon="dots-vertical" label={t('actions.more')} onPress={menu.open} />
+      {menu.isOpen && (
+        <ActionSheet title={t('plotDetail.title')} actions={actions} onClose={menu.close} />
+      )}
+      {deleteDialog.isOpen && (
+        <ConfirmDialog
+          title={t('plotDetail.deleteTitle', { name })}
+          message={t('plotDetail.deleteMessage')}
+          onConfirm={deleteAction.run}
+          onClose={deleteDialog.close}
+        />
+      )}
+    </>
+  );
+}
