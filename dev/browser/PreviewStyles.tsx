@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+
+import { MAX_NAVIGATION_FONT_SCALE } from '@/constants/layout';
+import { FONT_SIZE, getLineHeight } from '@/constants/typography';
+
+interface PreviewStylesProps {
+  fontScale: number;
+}
+
+// react-native-web gives each Text the attribute dir="auto". Icons and inputs have it too.
+const TEXT_SELECTOR = '[dir=auto]:not(input, textarea, [style*=material-community])';
+
+/** Makes a browser do what a phone does: scale text, and grow a multiline input with its text. */
+export function PreviewStyles({ fontScale }: PreviewStylesProps): ReactElement {
+  return (
+    <style>{`
+      #phone ${TEXT_SELECTOR} { zoom: ${fontScale}; }
+      #phone :is([role=banner], [role=tablist]) ${TEXT_SELECTOR} {
+        zoom: ${Math.min(fontScale, MAX_NAVIGATION_FONT_SCALE)};
+      }
+      #phone :is(input, textarea) {
+        font-size: ${FONT_SIZE.value * fontScale}px;
+        line-height: ${getLineHeight('value') * fontScale}px;
+        outline: none;
+      }
+      #phone textarea { field-sizing: content; }
+      .__expo_fast_refresh { display: none !important; }
+      #phone * { scrollbar-width: none; }
+    `}</style>
+  );
+}

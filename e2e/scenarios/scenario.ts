@@ -1,0 +1,10 @@
+import type { AppDriver } from '../support/createAppDriver';
+
+/** One state of one screen. The screenshots and the layout tests both visit every scenario. */
+export interface Scenario {
+  name: string;
+  /** The URL parameters of the preview. */
+  parameters?: string;
+  /** Reaches the state from the first screen, in any language. */
+  reachState?: (app: AppDriver) => Promise<unknown>;
+}

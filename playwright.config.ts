@@ -1,0 +1,33 @@
+import { defineConfig } from '@playwright/test';
+
+import { findChromium } from './scripts/findChromium';
+
+const PORT = Number(process.env.PREVIEW_PORT ?? 8082);
+
+export default defineConfig({
+  testDir: 'e2e',
+  // The first page load waits for Metro to build the bundle.
+  timeout: 240_000,
+  expect: { timeout: 15_000 },
+  fullyParallel: true,
+  reporter: 'list',
+  use: {
+    baseURL: `http://localhost:${PORT}`,
+    // A phone of 390 × 844 under the strip of dev controls.
+    viewport: { width: 390, height: 880 },
+    actionTimeout: 20_000,
+    timezoneId: 'Asia/Bangkok',
+    launchOptions: { executablePath: findChromium() },
+  },
+  projects: [
+    { name: 'e2e', testMatch: '*.spec.ts' },
+    { name: 'screenshots', testMatch: 'takeScreenshots.ts' },
+  ],
+  webServer: {
+    command: `npm run dev -- --port ${PORT}`,
+    port: PORT,
+    reuseExistingServer: !process.env.CI,
+    timeout: 120_000,
+    env: { EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' },
+  },
+});
