@@ -10,6 +10,7 @@ export interface MapMarker extends Coordinates {
   id: string;
   /** `plot` and `draft` are pins. `cluster` and `stop` are circles that contain `text`. */
   kind: 'plot' | 'draft' | 'cluster' | 'stop';
+  /** Digits only. */
   text?: string;
   accessibilityLabel: string;
   isSelected?: boolean;
@@ -33,6 +34,8 @@ export interface MapProps {
   mapType?: MapType;
   /** False for a map in a scroll view, from which an interactive map would take the touches. */
   isInteractive: boolean;
+  /** The height that a card covers at the bottom. The map's logo or scale stays above it. */
+  bottomInset?: number;
   /** Reports the visible region after each camera movement. */
   onRegionChange?: (region: MapRegion) => void;
   onPress?: (coordinates: Coordinates) => void;
