@@ -12,7 +12,7 @@ export interface StorageUsage {
 
 export interface DiskService {
   getStorageUsage: () => Promise<StorageUsage>;
-  /** Deletes the temporary files, and the images from earlier launches that nothing references. */
+  /** Deletes the images from earlier launches that nothing references. */
   deleteOrphanFiles: () => Promise<void>;
 }
 
@@ -32,7 +32,6 @@ export function createDiskService({ database, fileStore }: ServiceContext): Disk
     }),
 
     async deleteOrphanFiles() {
-      await fileStore.deleteTemporaryFiles();
       const referencedPaths = new Set(
         await database.runQuery(fileReferenceRepository.listAllFilePaths),
       );

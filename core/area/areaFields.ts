@@ -15,6 +15,7 @@ const ENTRY_FRACTION_DIGITS = 4;
 const INTEGER_UNITS: AreaUnit[] = ['rai', 'ngan'];
 /** "2-1-50" as on a deed, with any dash, and with or without its unit. */
 const THAI_TRIPLE = /^(\d+) ?[\p{Pd}−] ?(\d) ?[\p{Pd}−] ?(\d{1,3}(?:[.,]\d+)?) ?(?:ไร่|rai)?$/iu;
+const SEVERAL_UNITS = /\d ?\p{L}\D*\d ?\p{L}/u;
 
 export type AreaError = 'notNumber' | 'notInteger' | 'tooLarge';
 export type PlotArea = Pick<Plot, 'areaSqM' | 'areaEntry'>;
@@ -39,26 +40,19 @@ function getEntryParts(areaSqM: number, unitSystem: UnitSystem): number[] {
   );
 }
 
-function sumEntryParts(parts: number[], unitSystem: UnitSystem): number {
-  const units: readonly AreaUnit[] = UNITS_BY_SYSTEM[unitSystem].entryUnits;
-  return units.reduce(
-    (areaSqM, unit, index) => areaSqM + (parts[index] ?? 0) * SQ_M_PER_UNIT[unit],
-    0,
-  );
+/** Returns the area of a text that names its own units, such as "2 ไร่ 1 งาน". */
+function parseAreaWithUnits(text: string, language: Language): number | null {
+  return /^\s*\d/.test(normaliseDigits(text)) ? parseListingMessage(text, language).areaSqM : null;
 }
 
-/** Returns the field's value in `unit`. A pasted text can name its own units: "2 ไร่ 1 งาน". */
+/** Returns the field's share of the area in square metres. */
 function parseAreaField(text: string, unit: AreaUnit, language: Language): number | AreaError {
   if (text.trim() === '') return 0;
   const value = parseNumberInput(text, language);
-  if (value === null) {
-    const { areaSqM } = parseListingMessage(text, language);
-    return areaSqM === null || /^\s*[\p{Pd}−]/u.test(text)
-      ? 'notNumber'
-      : areaSqM / SQ_M_PER_UNIT[unit];
-  }
-  if (value * SQ_M_PER_UNIT[unit] > MAX_AREA_SQ_M) return 'tooLarge';
-  return INTEGER_UNITS.includes(unit) && !Number.isInteger(value) ? 'notInteger' : value;
+  if (value === null) return parseAreaWithUnits(text, language) ?? 'notNumber';
+  if (INTEGER_UNITS.includes(unit) && !Number.isInteger(value)) return 'notInteger';
+  const areaSqM = value * SQ_M_PER_UNIT[unit];
+  return areaSqM > MAX_AREA_SQ_M ? 'tooLarge' : areaSqM;
 }
 
 /** Returns the text of each field for a stored area. */
@@ -72,27 +66,29 @@ export function formatAreaFields(
   );
 }
 
-/** Spreads a "2-1-50" in any Thai field over all three fields. */
-export function expandThaiTriple(texts: string[], unitSystem: UnitSystem): string[] {
-  if (unitSystem !== 'thai') return texts;
-  const match = texts.map((text) => THAI_TRIPLE.exec(normaliseDigits(text).trim())).find(Boolean);
-  return match ? match.slice(1) : texts;
+/** Spreads a whole area in one field, such as "2-1-50" or "2 ไร่ 1 งาน", over all the fields. */
+export function expandWholeArea(texts: string[], settings: EntrySettings): string[] {
+  for (const text of texts.map(normaliseDigits)) {
+    const triple = settings.unitSystem === 'thai' && THAI_TRIPLE.exec(text.trim());
+    if (triple) return triple.slice(1);
+    const areaSqM = SEVERAL_UNITS.test(text) ? parseAreaWithUnits(text, settings.language) : null;
+    if (areaSqM !== null) return formatAreaFields(areaSqM, settings);
+  }
+  return texts;
 }
 
 /** Empty fields, or a total of zero, mean that the plot has no area. */
-export function parseAreaFields(
-  texts: string[],
-  { language, unitSystem }: EntrySettings,
-): AreaFieldsResult {
-  const fieldTexts = expandThaiTriple(texts, unitSystem);
+export function parseAreaFields(texts: string[], settings: EntrySettings): AreaFieldsResult {
+  const { language, unitSystem } = settings;
+  const fieldTexts = expandWholeArea(texts, settings);
   const results = UNITS_BY_SYSTEM[unitSystem].entryUnits.map((unit, index) =>
     parseAreaField(fieldTexts[index] ?? '', unit, language),
   );
   const errors = results.map((result) => (typeof result === 'number' ? null : result));
   if (!results.every((result) => typeof result === 'number')) return { errors, area: null };
 
-  const parts = getEntryParts(sumEntryParts(results, unitSystem), unitSystem);
-  const areaSqM = sumEntryParts(parts, unitSystem);
+  const areaSqM = results.reduce((total, fieldAreaSqM) => total + fieldAreaSqM, 0);
   if (areaSqM === 0) return { errors, area: { areaSqM: null, areaEntry: null } };
+  const parts = getEntryParts(areaSqM, unitSystem);
   return { errors, area: { areaSqM, areaEntry: { unitSystem, parts } } };
 }

@@ -11,17 +11,16 @@ export interface SearchDocument {
 /** The normalised text of each plot, by plot ID. */
 export type SearchIndex = Map<string, string>;
 
-// Thai text from the web has zero-width spaces between words.
-const ZERO_WIDTH_CHARACTERS = /[\u200b-\u200d\u2060\ufeff]/g;
+// Latin and Cyrillic accents, and the zero-width spaces between the words of Thai web text.
+const IGNORED_CHARACTERS = /[\u0300-\u036f\u200b-\u200d\u2060\ufeff]/g;
 // A phone number matches with or without its hyphens.
 const HYPHEN_BETWEEN_DIGITS = /(\d)-(?=\d)/g;
 
 function normaliseSearchText(text: string): string {
   return normaliseDigits(text)
-    .normalize('NFKC')
+    .normalize('NFKD')
     .toLowerCase()
-    .replaceAll('ё', 'е')
-    .replace(ZERO_WIDTH_CHARACTERS, '')
+    .replace(IGNORED_CHARACTERS, '')
     .replace(HYPHEN_BETWEEN_DIGITS, '$1');
 }
 

@@ -101,7 +101,8 @@ export function useDiaryForm<Values extends object>(
   });
 
   const hasChangedValues = isChanged?.(form.values) ?? !dequal(form.values, initialValues);
-  const hasChanges = hasChangedValues || form.images.length > 0 || imagePicker.isImporting;
+  const hasChangedImages = form.images.length > 0 || form.removedImageIds.length > 0;
+  const hasChanges = hasChangedValues || hasChangedImages || imagePicker.isImporting;
   const leaveGuard = useLeaveGuard({ hasChanges, isClosed, onDiscard: discardForm });
 
   return {

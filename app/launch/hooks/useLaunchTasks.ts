@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useDependencies } from '@/context/DependenciesContext';
 import { useShowSnackbar } from '@/context/SnackbarContext';
 import { getPhotoErrorMessage } from '@/locales/errorMessages';
 import type { Launch } from '@/services/launchDiary';
@@ -11,6 +12,7 @@ const ORPHAN_SCAN_DELAY_MS = 5000;
 /** Reports a failed photo recovery, and deletes the files that earlier launches left behind. */
 export function useLaunchTasks({ services, imageRecoveryError }: Launch): void {
   const { t } = useTranslation();
+  const { fileStore } = useDependencies();
   const showSnackbar = useShowSnackbar();
   const showPhotoError = useEffectEvent((error: unknown) =>
     showSnackbar(getPhotoErrorMessage(t, error)),
@@ -21,10 +23,11 @@ export function useLaunchTasks({ services, imageRecoveryError }: Launch): void {
   }, [imageRecoveryError]);
 
   useEffect(() => {
+    // A failure of either deletion only leaves the files for the next launch.
+    fileStore.deleteTemporaryFiles().catch(() => {});
     const timer = setTimeout(() => {
-      // A failure only leaves the files for the next launch.
       services.diskService.deleteOrphanFiles().catch(() => {});
     }, ORPHAN_SCAN_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [services]);
+  }, [fileStore, services]);
 }

@@ -7,7 +7,7 @@ import { TextField } from '@/components/fields/TextField';
 import { Section } from '@/components/Section';
 import { useFormatters } from '@/context/LocaleContext';
 import { useSettings } from '@/context/SettingsContext';
-import { expandThaiTriple } from '@/core/area/areaFields';
+import { expandWholeArea } from '@/core/area/areaFields';
 import { UNITS_BY_SYSTEM } from '@/core/area/areaUnits';
 
 import type { PlotFormState } from '../hooks/usePlotForm';
@@ -18,10 +18,10 @@ interface AreaSectionProps {
 
 export function AreaSection({ form }: AreaSectionProps): ReactElement {
   const { t } = useTranslation();
-  const { unitSystem } = useSettings();
+  const settings = useSettings();
   const { formatShortArea } = useFormatters();
   const { areaTexts } = form.values;
-  const { entryUnits } = UNITS_BY_SYSTEM[unitSystem];
+  const { entryUnits } = UNITS_BY_SYSTEM[settings.unitSystem];
   const errors = form.activeField === 'area' ? [] : form.areaFields.errors;
   const firstError = errors.find(Boolean);
   const areaSqM = form.areaFields.area?.areaSqM ?? null;
@@ -33,12 +33,12 @@ export function AreaSection({ form }: AreaSectionProps): ReactElement {
     // A typed "2-1-5" can be on the way to "2-1-50", so only a paste is expanded at once.
     const isPaste = text.length > (areaTexts[fieldIndex]?.length ?? 0) + 1;
     form.setActiveField('area');
-    form.setValues({ areaTexts: isPaste ? expandThaiTriple(texts, unitSystem) : texts });
+    form.setValues({ areaTexts: isPaste ? expandWholeArea(texts, settings) : texts });
   }
 
   function handleBlur(): void {
     form.setActiveField(null);
-    form.setValues({ areaTexts: expandThaiTriple(areaTexts, unitSystem) });
+    form.setValues({ areaTexts: expandWholeArea(areaTexts, settings) });
   }
 
   return (
