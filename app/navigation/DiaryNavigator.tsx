@@ -1,7 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
-import { Portal } from 'react-native-paper';
 
 import { CaptureScreen } from '@/app/capture/CaptureScreen';
 import { ComparePickerScreen } from '@/app/compare/ComparePickerScreen';
@@ -14,6 +13,7 @@ import { PlanDetailScreen } from '@/app/plans/PlanDetailScreen';
 import { PlotDetailScreen } from '@/app/plots/detail/PlotDetailScreen';
 import { PlotEditScreen } from '@/app/plots/edit/PlotEditScreen';
 import { VisitEditScreen } from '@/app/visits/VisitEditScreen';
+import { OverlayHost } from '@/components/overlays/OverlayHost';
 import { useDiaryTheme } from '@/context/ThemeContext';
 import type { Launch } from '@/services/launchDiary';
 
@@ -40,7 +40,7 @@ export function DiaryNavigator({ launch }: DiaryNavigatorProps): ReactElement {
       documentTitle={{ enabled: false }}
     >
       {/* Dialogs and sheets render here, inside the service, query and navigation contexts. */}
-      <Portal.Host>
+      <OverlayHost>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Tabs" component={TabsScreen} />
           <Stack.Screen name="PlotDetail" component={PlotDetailScreen} />
@@ -56,7 +56,7 @@ export function DiaryNavigator({ launch }: DiaryNavigatorProps): ReactElement {
             <Stack.Screen name="ComparePicker" component={ComparePickerScreen} />
           </Stack.Group>
         </Stack.Navigator>
-      </Portal.Host>
+      </OverlayHost>
     </NavigationContainer>
   );
 }

@@ -14,6 +14,8 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 import { SPACING } from '@/constants/layout';
 import { useDiaryTheme } from '@/context/ThemeContext';
 
+import { useHiddenScreens } from './OverlayHost';
+
 const ENTER_ANIMATION = FadeInDown.duration(160);
 
 interface OverlayProps {
@@ -41,6 +43,7 @@ export function Overlay({
   const maxHeight =
     frame.height - insets.top - Math.max(insets.bottom, keyboardHeight) - 2 * SPACING.xl;
 
+  useHiddenScreens();
   // A field of the screen underneath can have the focus.
   useLayoutEffect(() => Keyboard.dismiss(), []);
 

@@ -1,12 +1,10 @@
 import { formatCoordinates } from '@/core/geo/coordinates';
+import { METRES_PER_FOOT, METRES_PER_MILE } from '@/core/geo/lengthUnits';
 import { formatNumber } from '@/core/numbers/formatNumber';
 import type { PlotLocation } from '@/core/plots/plot';
 import { joinDetails } from '@/core/text/joinDetails';
 
 import type { FormatContext } from './formatContext';
-
-const METRES_PER_FOOT = 0.3048;
-const METRES_PER_MILE = 1609.344;
 
 type MeasureUnit =
   'metres' | 'kilometres' | 'feet' | 'miles' | 'kilobytes' | 'megabytes' | 'gigabytes';
