@@ -10,15 +10,15 @@ interface ExtractedLinks {
 }
 
 /** Soft hyphens, zero-width characters and direction marks, which chat apps insert. */
-const INVISIBLE_CHARACTER_PATTERN = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
+const INVISIBLE_CHARACTER_REGEX = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 
 const APP_SCHEME = `(?:${MAP_SCHEMES.join('|').replaceAll('.', '\\.')})`;
 /** The lookahead tells `maps://?q=` from the caption in `Maps:https://…`. */
 const SCHEME = String.raw`https?://|\bgeo:(?=[-+\d])|\b${APP_SCHEME}:(?=//|\?|\w{1,9}=)`;
 const BARE_HOST = String.raw`(?<![\w@])(?:[a-z\d][a-z\d-]{0,30}\.){1,4}[a-z]{2,6}(?=[/?])`;
-const LINK_START_PATTERN = new RegExp(`(${SCHEME})|${BARE_HOST}`, 'i');
+const LINK_START_REGEX = new RegExp(`(${SCHEME})|${BARE_HOST}`, 'i');
 
-const TOKEN_BOUNDARY_PATTERN = new RegExp(
+const TOKEN_BOUNDARY_REGEX = new RegExp(
   [
     // Whitespace, except inside a typed pair such as `?q=13.75, 100.50`.
     String.raw`(?=\s)(?!(?<=[=/:@]-?\d{1,3}\.\d{1,20},) -?\d{1,3}\.\d)`,
@@ -34,11 +34,11 @@ const TOKEN_BOUNDARY_PATTERN = new RegExp(
 
 /** Separates the links in a message from the text around them. */
 export function extractLinks(text: string): ExtractedLinks {
-  const visibleText = text.replace(INVISIBLE_CHARACTER_PATTERN, '').replace(/&(amp;)+/g, '&');
+  const visibleText = text.replace(INVISIBLE_CHARACTER_REGEX, '').replace(/&(amp;)+/g, '&');
   const urls: string[] = [];
   let remainingText = '';
 
-  for (const token of visibleText.split(TOKEN_BOUNDARY_PATTERN)) {
+  for (const token of visibleText.split(TOKEN_BOUNDARY_REGEX)) {
     const link = findLink(token);
     if (link) urls.push(link.url);
     // The placeholder keeps the numbers on both sides of a link from forming a pair.
@@ -48,7 +48,7 @@ export function extractLinks(text: string): ExtractedLinks {
 }
 
 function findLink(token: string): { text: string; url: string } | null {
-  const match = LINK_START_PATTERN.exec(token);
+  const match = LINK_START_REGEX.exec(token);
   if (!match) return null;
 
   const hasScheme = match[1] !== undefined;

@@ -1,6 +1,6 @@
 import { getWebAddress } from './urlComponents';
 
-const MAP_SHORT_LINK_PATTERNS = [
+const MAP_SHORT_LINK_REGEXES = [
   /^(maps\.app\.goo\.gl|(app\.)?goo\.gl\/maps|g\.co\/(kgs|maps)|g\.page|share\.google)\/[\w-]/,
   /^maps\.apple(\.com)?\/p\/[\w.~-]/,
   /^yandex\.(com|com\.[a-z]{2}|[a-z]{2})\/(maps|navi|harita|map-widget\/v1)\/-\/[\w~-]/,
@@ -50,7 +50,7 @@ export function canResolveAutomatically(shortLinkUrl: string): boolean {
 
 function isMapShortLink(url: URL): boolean {
   const address = getWebAddress(url);
-  return MAP_SHORT_LINK_PATTERNS.some((pattern) => pattern.test(address));
+  return MAP_SHORT_LINK_REGEXES.some((pattern) => pattern.test(address));
 }
 
 function isGeneralShortLink(url: URL): boolean {

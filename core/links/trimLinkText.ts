@@ -1,17 +1,17 @@
 import { isShortLink } from './shortLinks';
 
 /** Matches up to the last syntax that only a URL has: a parameter, `/@` or `,lat,lng`. */
-const URL_SYNTAX_PREFIX_PATTERN = /^.*(?:[?&/][\w%[\]-]{1,30}=|\/@(?=[-\d])|,\d\d\.\d+,\d{3}\.)/;
+const URL_SYNTAX_PREFIX_REGEX = /^.*(?:[?&/][\w%[\]-]{1,30}=|\/@(?=[-\d])|,\d\d\.\d+,\d{3}\.)/;
 /** Degree, minute and second signs are part of a coordinate. */
-const NON_ASCII_PATTERN = /[^ -~°′″]/;
-const VALUE_START_PATTERN = /(?:[=/(,:+]|%20|%2C)$/i;
-const SENTENCE_PUNCTUATION_PATTERN = /[。、！？；：（）「」『』【】«»“”…]|，(?![０-９])/;
-const NON_TOKEN_PATTERN = /[^\w:/.?=&%~-]|\.\./;
+const NON_ASCII_REGEX = /[^ -~°′″]/;
+const VALUE_START_REGEX = /(?:[=/(,:+]|%20|%2C)$/i;
+const SENTENCE_PUNCTUATION_REGEX = /[。、！？；：（）「」『』【】«»“”…]|，(?![０-９])/;
+const NON_TOKEN_REGEX = /[^\w:/.?=&%~-]|\.\./;
 const TRAILING_PUNCTUATION = '.,;:!?\'"`*|\\([]{}';
 
 /** Removes the text and punctuation that follow a URL without a space. */
 export function trimLinkText(text: string): string {
-  const shortLinkText = trimPunctuation(truncateAt(text, NON_TOKEN_PATTERN));
+  const shortLinkText = trimPunctuation(truncateAt(text, NON_TOKEN_REGEX));
   const shortLinkUrl = URL.parse(shortLinkText);
   if (shortLinkUrl && isShortLink(shortLinkUrl)) return shortLinkText;
 
@@ -23,10 +23,10 @@ export function trimLinkText(text: string): string {
  * URL syntax follows it, or if it starts a value, as an unencoded place name does.
  */
 function trimAdjacentText(text: string): string {
-  const prefix = URL_SYNTAX_PREFIX_PATTERN.exec(text)?.[0] ?? '';
-  const suffix = truncateAt(text.slice(prefix.length), SENTENCE_PUNCTUATION_PATTERN);
-  const truncatedText = prefix + truncateAt(suffix, NON_ASCII_PATTERN);
-  return VALUE_START_PATTERN.test(truncatedText) ? prefix + suffix : truncatedText;
+  const prefix = URL_SYNTAX_PREFIX_REGEX.exec(text)?.[0] ?? '';
+  const suffix = truncateAt(text.slice(prefix.length), SENTENCE_PUNCTUATION_REGEX);
+  const truncatedText = prefix + truncateAt(suffix, NON_ASCII_REGEX);
+  return VALUE_START_REGEX.test(truncatedText) ? prefix + suffix : truncatedText;
 }
 
 function trimPunctuation(text: string): string {

@@ -1,3 +1,6 @@
+/** Matches the suffix of a service's national domains: `com`, `ru`, `co.th`, `com.tr`. */
+export const DOMAIN_SUFFIX = String.raw`(com?\.[a-z]{2}|com|[a-z]{2})`;
+
 export function isWebUrl(url: URL): boolean {
   return url.protocol === 'https:' || url.protocol === 'http:';
 }

@@ -49,9 +49,13 @@ const CODES_BY_SIGN_OR_WORD = createTermMap([
 ]);
 
 const ISO_CODES = new Set([...CODES_BY_SIGN_OR_WORD.values()].join(' ').toLowerCase().split(' '));
+const MARKERS = [...CODES_BY_SIGN_OR_WORD.keys(), ...ISO_CODES];
+
+/** "บ" abbreviates baht only when it does not start a word, as it does in "2 บ่อ". */
+const NO_THAI_WORD = '(?!บ(?!าท)[ก-์])';
 
 /** Matches a currency marker: a sign, a word or an ISO 4217 code, in lower case. */
-export const CURRENCY_PATTERN = createAlternation([...CODES_BY_SIGN_OR_WORD.keys(), ...ISO_CODES]);
+export const CURRENCY_PATTERN = `(?:${NO_THAI_WORD}${createAlternation(MARKERS)})`;
 
 const CURRENCY_REGEX = new RegExp(CURRENCY_PATTERN, 'g');
 

@@ -29,7 +29,7 @@ const SEXAGESIMAL = String.raw`\d{1,3} ?° ?${BELOW_60}(?:${FRACTION}(?: ?')?| ?
 const SPACED_SEXAGESIMAL = String.raw`\d{1,3} ${BELOW_60}(?: ${BELOW_60})?\.\d{1,15}`;
 /** Without a degree sign, `N 42.5 E 133.4` may be the lengths of a plot's sides. */
 const DECIMAL = String.raw`\d{1,3}(?:${FRACTION} ?°|\.\d{3,15}|,\d{4,15})`;
-const DECIMAL_PATTERN = new RegExp(`^${DECIMAL}$`);
+const DECIMAL_REGEX = new RegExp(`^${DECIMAL}$`);
 const MAGNITUDE = `(${SEXAGESIMAL}|${DECIMAL})${NUMBER_END}`;
 /** Only a preceding hemisphere letter shows which number starts `18 41.458`. */
 const PREFIXED_MAGNITUDE = `(${SEXAGESIMAL}|${SPACED_SEXAGESIMAL}|${DECIMAL})${NUMBER_END}`;
@@ -84,7 +84,7 @@ function convertAngles(angles: Angle[]): Coordinates | null {
   if (!lat || !lng) return null;
 
   // geo-coordinates-parser would read the decimal 13.45 as 13°45'.
-  const decimalCount = angles.filter(({ magnitude }) => DECIMAL_PATTERN.test(magnitude)).length;
+  const decimalCount = angles.filter(({ magnitude }) => DECIMAL_REGEX.test(magnitude)).length;
   if (decimalCount === 0) return convertSexagesimal(lat, lng);
   return decimalCount === 2 ? createCoordinates(convertDecimal(lat), convertDecimal(lng)) : null;
 }

@@ -2,9 +2,9 @@ import { type Coordinates, coordinatesSchema } from '@/core/geo/coordinates';
 import { normaliseDigits } from '@/core/numbers/normaliseDigits';
 
 const NUMBER = String.raw`[-+]?\d{1,3}(?:\.\d+)?`;
-const NUMBER_PATTERN = new RegExp(`^${NUMBER}$`);
+const NUMBER_REGEX = new RegExp(`^${NUMBER}$`);
 /** A zoom level, an altitude, a marker style or a name may follow the pair after a delimiter. */
-const LEADING_PAIR_PATTERN = new RegExp(`^(${NUMBER}) ?[,~_] {0,2}(${NUMBER})(?:$|[,;/~_|]| ?\\()`);
+const LEADING_PAIR_REGEX = new RegExp(`^(${NUMBER}) ?[,~_] {0,2}(${NUMBER})(?:$|[,;/~_|]| ?\\()`);
 
 /** Returns null for a position out of range, and for 0,0, which links use as a placeholder. */
 export function createCoordinates(lat: number, lng: number): Coordinates | null {
@@ -13,7 +13,7 @@ export function createCoordinates(lat: number, lng: number): Coordinates | null 
 }
 
 export function parseCoordinates(latText = '', lngText = ''): Coordinates | null {
-  if (!NUMBER_PATTERN.test(latText) || !NUMBER_PATTERN.test(lngText)) return null;
+  if (!NUMBER_REGEX.test(latText) || !NUMBER_REGEX.test(lngText)) return null;
   return createCoordinates(Number(latText), Number(lngText));
 }
 
@@ -30,5 +30,5 @@ export function parseLngLat(value = ''): Coordinates | null {
 }
 
 function splitLeadingPair(value: string): string[] {
-  return LEADING_PAIR_PATTERN.exec(normaliseDigits(value).trim())?.slice(1) ?? [];
+  return LEADING_PAIR_REGEX.exec(normaliseDigits(value).trim())?.slice(1) ?? [];
 }

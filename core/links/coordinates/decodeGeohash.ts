@@ -4,11 +4,11 @@ import { createCoordinates } from './coordinatePairs';
 
 const ALPHABET = '0123456789bcdefghjkmnpqrstuvwxyz';
 /** A cell of fewer than 8 characters is over 150 m wide. */
-const GEOHASH_PATTERN = new RegExp(`^[${ALPHABET}]{8,12}$`);
+const GEOHASH_REGEX = new RegExp(`^[${ALPHABET}]{8,12}$`);
 
 /** Returns the centre of the cell. */
 export function decodeGeohash(geohash: string): Coordinates | null {
-  if (!GEOHASH_PATTERN.test(geohash)) return null;
+  if (!GEOHASH_REGEX.test(geohash)) return null;
 
   const bits = [...geohash].flatMap((character) => [
     ...ALPHABET.indexOf(character).toString(2).padStart(5, '0'),

@@ -13,7 +13,7 @@ const DIGIT = '[2-9CFGHJMPQRVWX]';
 /** Tells a code from a sum or a house number. */
 const HAS_LETTER = String.raw`(?!\d+[+ ]\d+\b)`;
 /** An unescaped `+` decodes to a space, which is accepted at the start of an address component. */
-const QUERY_CODE_PATTERN = new RegExp(
+const QUERY_CODE_REGEX = new RegExp(
   String.raw`(?:^|, ?| (?=\w{4,8}\+))${HAS_LETTER}((?:${DIGIT}{2}){2,4})[+ ](${DIGIT}{2,4})(?=$|[ ,])`,
 );
 
@@ -26,9 +26,9 @@ export const FULL_PLUS_CODE_FORMAT: CoordinateFormat = {
 
 /** Separates the Plus Code in a search query from the name and address around it. */
 export function splitPlusCodeQuery(query: string): { code: string; label: string } | null {
-  const match = QUERY_CODE_PATTERN.exec(query);
+  const match = QUERY_CODE_REGEX.exec(query);
   if (!match) return null;
-  const label = query.replace(QUERY_CODE_PATTERN, '').replace(/^[ ,]+/, '');
+  const label = query.replace(QUERY_CODE_REGEX, '').replace(/^[ ,]+/, '');
   return { code: `${match[1]}+${match[2]}`, label };
 }
 

@@ -1,12 +1,19 @@
 import type { Coordinates } from '@/core/geo/coordinates';
 import { parseLatLng } from '@/core/links/coordinates/coordinatePairs';
-import { getLastItem, getParameter, getPathSegments } from '@/core/links/urlComponents';
+import {
+  DOMAIN_SUFFIX,
+  getLastItem,
+  getParameter,
+  getPathSegments,
+} from '@/core/links/urlComponents';
 
 import { findDestination, findFeatureCellCentre, findPin, hasPinField } from './googleData';
 import type { MapPlace, MapService } from './mapService';
 import { parseGoogleEmbed } from './parseGoogleEmbed';
 import { parseSearchQuery } from './parseSearchQuery';
 
+const MAP_HOST = String.raw`(maps|ditu)\.google\.${DOMAIN_SUFFIX}/`;
+const MAP_PATH = String.raw`(m\.)?google\.${DOMAIN_SUFFIX}/(maps|search)\b`;
 const PAGE_TYPES = ['place', 'search', 'dir'];
 
 /** The parts of `/maps/<pageType>/<query>/…/@<viewport>/data=<data>`. */
@@ -18,8 +25,7 @@ interface GooglePath {
 }
 
 export const google: MapService = {
-  addressPattern:
-    /^((maps|ditu)\.google\.(com?\.[a-z]{2}|com|[a-z]{2})\/|(m\.)?google\.(com?\.[a-z]{2}|com|[a-z]{2})\/(maps|search)\b)/,
+  addressPattern: new RegExp(`^(${MAP_HOST}|${MAP_PATH})`),
   schemes: ['comgooglemaps', 'comgooglemapsurl', 'google.navigation', 'google.streetview'],
   parseUrl: parseGoogleUrl,
 };

@@ -6,8 +6,8 @@ import { getParameter, getPathSegments, getSegmentAfter } from '@/core/links/url
 import type { MapPlace, MapService } from './mapService';
 
 // Both patterns match only Korea's longitudes, because `c` can also start with a zoom level.
-const MERCATOR_POINT_PATTERN = /^(1[34]\d{6}(?:\.\d+)?),(\d{7}(?:\.\d+)?)(?:,|$)/;
-const DEGREE_POINT_PATTERN = /^1[23]\d\./;
+const MERCATOR_POINT_REGEX = /^(1[34]\d{6}(?:\.\d+)?),(\d{7}(?:\.\d+)?)(?:,|$)/;
+const DEGREE_POINT_REGEX = /^1[23]\d\./;
 
 export const naver: MapService = {
   addressPattern: /^(\w+\.)?(map|place)\.naver\.com\//,
@@ -35,7 +35,7 @@ function parseNaverUrl(url: URL): MapPlace {
 }
 
 function parsePoint(point: string): Coordinates | null {
-  if (DEGREE_POINT_PATTERN.test(point)) return parseLngLat(point);
-  const match = MERCATOR_POINT_PATTERN.exec(point);
+  if (DEGREE_POINT_REGEX.test(point)) return parseLngLat(point);
+  const match = MERCATOR_POINT_REGEX.exec(point);
   return match && convertWebMercator(Number(match[1]), Number(match[2]));
 }

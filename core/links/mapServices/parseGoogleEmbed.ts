@@ -4,18 +4,18 @@ import { decodeComponent, getLastItem } from '@/core/links/urlComponents';
 import type { MapPlace } from './mapService';
 import { parseSearchQuery } from './parseSearchQuery';
 
-const VIEWPORT_PATTERN = /!1m3!1d[\d.]+!2d([-\d.]+)!3d([-\d.]+)/;
-const POINT_PATTERN = /![23]m2!1d([-\d.]+)!2d([-\d.]+)/;
-const ROUTE_OR_STREET_VIEW_PATTERN = /!4m\d+!(3e\d|4m\d)|!6m\d+!1m\d/;
+const VIEWPORT_REGEX = /!1m3!1d[\d.]+!2d([-\d.]+)!3d([-\d.]+)/;
+const POINT_REGEX = /![23]m2!1d([-\d.]+)!2d([-\d.]+)/;
+const ROUTE_OR_STREET_VIEW_REGEX = /!4m\d+!(3e\d|4m\d)|!6m\d+!1m\d/;
 
 /** Parses the `pb` parameter of an embedded map, which has the syntax of `data`. */
 export function parseGoogleEmbed(data: string): MapPlace {
-  if (ROUTE_OR_STREET_VIEW_PATTERN.test(data)) {
-    const [, latText, lngText] = POINT_PATTERN.exec(getLastItem(data, '!4m')) ?? [];
+  if (ROUTE_OR_STREET_VIEW_REGEX.test(data)) {
+    const [, latText, lngText] = POINT_REGEX.exec(getLastItem(data, '!4m')) ?? [];
     return { coordinates: parseCoordinates(latText, lngText) };
   }
 
-  const [, lngText, latText] = VIEWPORT_PATTERN.exec(data) ?? [];
+  const [, lngText, latText] = VIEWPORT_REGEX.exec(data) ?? [];
   const viewport = parseCoordinates(latText, lngText);
   const { coordinates, label } = parseSearchQuery(findPlaceName(data), viewport);
   return { coordinates: coordinates ?? viewport, label };

@@ -6,7 +6,7 @@ import { decodePlusCode, splitPlusCodeQuery } from '@/core/links/coordinates/plu
 import type { MapPlace } from './mapService';
 
 /** `lat,lng`, `loc:lat,lng`, `name@lat,lng` or `lat,lng(name)`. */
-const PAIR_QUERY_PATTERN =
+const PAIR_QUERY_REGEX =
   /^(?:loc: ?|([^@]*)@)?([-+]?\d{1,3}(?:\.\d+)?)[ ,]{1,3}([-+]?\d{1,3}(?:\.\d+)?) ?(?:\((.*)\))?$/;
 
 /** Parses the text of a search or destination field. `reference` recovers a short Plus Code. */
@@ -14,7 +14,7 @@ export function parseSearchQuery(query: string, reference: Coordinates | null = 
   if (query.startsWith('place_id:')) return { coordinates: null };
 
   const [, leadingLabel, latText = '', lngText = '', trailingLabel] =
-    PAIR_QUERY_PATTERN.exec(query) ?? [];
+    PAIR_QUERY_REGEX.exec(query) ?? [];
   // Two integers are more likely a house number or a price than a position.
   if (latText.includes('.') || lngText.includes('.')) {
     return {

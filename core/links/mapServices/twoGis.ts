@@ -1,10 +1,15 @@
 import { parseLngLat } from '@/core/links/coordinates/coordinatePairs';
-import { getParameter, getPathSegments, getSegmentAfter } from '@/core/links/urlComponents';
+import {
+  DOMAIN_SUFFIX,
+  getParameter,
+  getPathSegments,
+  getSegmentAfter,
+} from '@/core/links/urlComponents';
 
 import type { MapPlace, MapService } from './mapService';
 
 export const twoGis: MapService = {
-  addressPattern: /^(\w+\.)?2gis\.(com\.[a-z]{2}|com|[a-z]{2})\//,
+  addressPattern: new RegExp(String.raw`^(\w+\.)?2gis\.${DOMAIN_SUFFIX}/`),
   schemes: ['dgis'],
   parseUrl: parseTwoGisUrl,
 };

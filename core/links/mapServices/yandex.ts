@@ -1,13 +1,16 @@
 import { parseCoordinates, parseLngLat } from '@/core/links/coordinates/coordinatePairs';
-import { getLastItem, getParameter } from '@/core/links/urlComponents';
+import { DOMAIN_SUFFIX, getLastItem, getParameter } from '@/core/links/urlComponents';
 
 import type { MapPlace, MapService } from './mapService';
 import { parseSearchQuery } from './parseSearchQuery';
 
+const YANDEX_HOST = String.raw`([\w-]+\.){0,2}(yandex\.${DOMAIN_SUFFIX}|ya\.ru)/`;
+const MAP_PAGE = String.raw`maps\.|[^/]+/(maps|navi|harita|map-widget)`;
+/** Other Yandex products, such as its property listings, also put longitude first in `ll`. */
+const PAGE_WITH_POINT = '.*[?&](ll|pt)=';
+
 export const yandex: MapService = {
-  // Other Yandex products, such as its property listings, also put longitude first in `ll`.
-  addressPattern:
-    /^(?=maps\.|[^/]+\/(maps|navi|harita|map-widget)|.*[?&](ll|pt)=)([\w-]+\.){0,2}(yandex\.(com?\.[a-z]{2}|com|[a-z]{2})|ya\.ru)\//,
+  addressPattern: new RegExp(`^(?=${YANDEX_HOST})(${MAP_PAGE}|${PAGE_WITH_POINT})`),
   schemes: ['yandexmaps', 'yandexnavi'],
   parseUrl: parseYandexUrl,
 };
