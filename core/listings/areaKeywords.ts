@@ -1,7 +1,8 @@
 import { joinRegexes } from './joinRegexes';
 
-/** The label of a length, a bound, a part of the plot or another plot. */
+/** The label of a length, a bound, a part of the plot, another plot, an address or a date. */
 export const OTHER_AREA_LABEL_REGEX = joinRegexes([
+  /(?:หมู่|ซอย|(?:หมู่|วัน|เลข)ที่|\b(?:route|highway|soi|moo))$/,
   /(?:กว้าง|ลึก|ยาว|เริ่ม(?:ต้น)?(?:ที่)?|ตั้งแต่|ขั้นต่ำ|ไม่เกิน|เกือบ|(?<!บอ)กว่า|ไม่ถึง)(?:ประมาณ)?$/,
   /(?:(?:บ่อ|สระ)(?:น้ำ|ปลา)?(?:ขนาด)?|ปลูก[ก-์]*)$|แปลงข้าง|ข้าง ?ๆ|ข้างเคียง|(?:แปลง|ล็อ[กค])ละ$/,
   /\b(?:from|up to|over|under|than|at least|minimum|nearly|almost|starting at|half an?)$/,
@@ -34,5 +35,12 @@ export const LAND_LABEL_REGEX =
 /** In a message with one of these, a size in a floor-area unit needs a land label. */
 export const DWELLING_REGEX =
   /คอนโด|ห้องนอน|\b(?:condo|apartment|studio|bed(?:room)?s?)\b|квартир|マンション|ldk|公寓|[室房].[厅廳]|아파트|오피스텔/;
+
+/** In a Thai message without one of these, "งาน" means a job or an event. */
+export const THAI_LISTING_REGEX = /ไร่|ที่ดิน|(?:^|\s|เนื้อ|พื้น|มี)ที่|แปลง|โฉนด|ขนาด|ขาย|ราคา|บาท|ล้าน|แสน/;
+
+/** A count of two or more plots. The area and the price may then be of one plot or of all. */
+export const PLOT_COUNT_REGEX =
+  /(?<![\d.,-])(?:[2-9]|[1-9]\d) ?(?:แปลง(?!นี้)|ล็อ[กค]|lots\b|plots|parcels|участк(?:а|ов)|区画)/;
 
 export const APPROXIMATION_REGEX = /(?:[~≈約约약]|about|approx\.?|around|roughly|ประมาณ|около) ?$/;

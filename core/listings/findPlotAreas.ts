@@ -6,6 +6,7 @@ import {
   LAND_LABEL_REGEX,
   OTHER_AREA_LABEL_REGEX,
   OTHER_AREA_SUFFIX_REGEX,
+  THAI_LISTING_REGEX,
 } from './areaKeywords';
 import { type ListingUnit, SQ_M_PER_LISTING_UNIT } from './areaUnitTerms';
 import type { Quantity } from './findQuantities';
@@ -23,8 +24,9 @@ const SUBUNITS: Partial<Record<ListingUnit, ListingUnit[]>> = {
 };
 const FLOOR_AREA_UNITS: ListingUnit[] = ['squareMetre', 'squareFoot', 'tsubo', 'pyeong'];
 const PART_CONNECTOR_REGEX = /^[ ,]*(?:and|กับ|и)? ?$/;
-/** A last part without a known unit: "2 ไร่ 1 งาน 50", "3亩5分". */
-const UNKNOWN_PART_REGEX = /^ ?\d{1,2}(?:$|\n| ราคา| ขาย)|^[\d.一二三四五六七八九]+分/;
+const PART_NUMERAL_REGEX = /^\d{1,3}(?:\.\d+)?$/;
+/** A fen is a tenth of a mu or of a jia. */
+const FEN_PART_REGEX = /^[\d.一二三四五六七八九]+分/;
 /** The relative difference that rounding causes when one area is stated in two units. */
 const CONVERSION_TOLERANCE = 0.02;
 
@@ -32,7 +34,7 @@ const CONVERSION_TOLERANCE = 0.02;
 export function findPlotAreas(quantities: Quantity[], message: string): Area[] {
   const hasDwelling = DWELLING_REGEX.test(message);
   const areas = mergeAreaParts(quantities).filter(
-    (area) => !isOtherArea(area) && !isFloorArea(area, hasDwelling),
+    (area) => !isOtherArea(area) && !isFloorArea(area, hasDwelling) && !isJobCount(area, message),
   );
 
   const exactAreas = areas.filter((area) => !APPROXIMATION_REGEX.test(area.textBefore));
@@ -55,17 +57,30 @@ function mergeAreaParts(quantities: Quantity[]): Area[] {
     const { unit, value, textBefore, textAfter } = quantity;
     if (!unit) return;
 
-    const isIndefinite = value === null || UNKNOWN_PART_REGEX.test(textAfter);
+    const isIndefinite = value === null || hasUnknownPart(unit, textAfter, quantities[index + 1]);
     const partSqM = isIndefinite ? null : value * SQ_M_PER_LISTING_UNIT[unit];
-    const area = quantities[index - 1]?.unit && areas.at(-1);
+    const area = quantities[index - 1]?.unit ? areas.at(-1) : undefined;
     if (area && SUBUNITS[area.unit]?.includes(unit) && PART_CONNECTOR_REGEX.test(textBefore)) {
-      const areaSqM = area.areaSqM === null || partSqM === null ? null : area.areaSqM + partSqM;
-      Object.assign(area, { unit, textAfter, areaSqM });
+      area.areaSqM = area.areaSqM === null || partSqM === null ? null : area.areaSqM + partSqM;
+      area.unit = unit;
+      area.textAfter = textAfter;
     } else {
       areas.push({ ...quantity, unit, areaSqM: partSqM });
     }
   });
   return areas;
+}
+
+/** Detects a next part whose unit is omitted or unknown: "1 งาน 50", "2 ไร่ 1 ง.", "3亩5分". */
+function hasUnknownPart(unit: ListingUnit, textAfter: string, next: Quantity | undefined): boolean {
+  if (FEN_PART_REGEX.test(textAfter)) return true;
+  if (!SUBUNITS[unit] || !next || next.unit || next.currencies) return false;
+  return /^ ?$/.test(next.textBefore) && PART_NUMERAL_REGEX.test(next.numeral);
+}
+
+/** Detects "พรุ่งนี้ติด 2 งาน", which counts jobs. */
+function isJobCount({ unit, label }: Area, message: string): boolean {
+  return unit === 'ngan' && /[ก-ฮ]/.test(label) && !THAI_LISTING_REGEX.test(message);
 }
 
 function isOtherArea({ label, textAfter }: Area): boolean {

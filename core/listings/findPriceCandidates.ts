@@ -22,9 +22,16 @@ const MIN_TOTAL_PRICE_WITHOUT_CURRENCY = 10_000;
 const PER_UNIT_LABEL_REGEX = new RegExp(
   `(${UNIT_PATTERN}) ?(?:ละ|당|단가|[単单單][価价價]|[あ当]た?り)|(?:per|ต่อ|за|每|/) ?(${UNIT_PATTERN})|(坪)$`,
 );
+/** A unit after the amount, with no number of its own: "15万円(坪)", "$9,000 firm per acre". */
+const DETACHED_UNIT_REGEX = new RegExp(
+  String.raw`^\D{0,15}(?:per|ต่อ|за|[每(]) ?${UNIT_PATTERN}(?!\D{0,15}\d)`,
+);
 /** "200 m" is a distance unless one of these precedes it. */
 const MILLION_LABEL_REGEX = /(?:price|price is|priced at|asking|wants|ราคา)$/;
-const AREA_CONNECTOR_REGEX = /^\P{L}*$|^(?: (?:of )?[a-z]+)? (?:for|at) $|^ за $/u;
+/** A numeral with a magnitude, or with round or masked thousands: "2.x ล้าน", "1,xxx,xxx". */
+const LARGE_NUMERAL_REGEX = /[^\d.,x ]|^[1-9].*[0x]{3}$/;
+/** The text between an area and its price: punctuation, or the "of land for" of a sentence. */
+const AREA_CONNECTOR_REGEX = /^\P{L}*$|^(?: (?:of )?[a-z]+)? (?:for|at) $|^ за $|^で$/u;
 /** A word of the same phrase. In Thai and Chinese, a space ends the phrase. */
 const DESCRIPTION_SUFFIX_REGEX = /^(?: [a-zа-я가-힣]|(?!ครับ|ค่ะ|です|입니다)\p{L})/u;
 const SENTENCE_START_REGEX = /[\n.!。]\P{L}*$/u;
@@ -36,9 +43,9 @@ export function findPriceCandidates(quantities: Quantity[], message: string): Pr
   if (isRental || UNKNOWN_PRICE_REGEX.test(message)) return [];
 
   const amounts = quantities
+    .map((quantity) => ({ ...quantity, perUnit: quantity.perUnit ?? findPerUnit(quantity.label) }))
     .map((quantity, index) => ({
       ...quantity,
-      perUnit: quantity.perUnit ?? findPerUnit(quantity.label),
       isAskingPrice: hasAskingContext(quantity, quantities[index - 1]),
     }))
     .filter(isMoney);
@@ -47,7 +54,7 @@ export function findPriceCandidates(quantities: Quantity[], message: string): Pr
     const previousAmount = amounts[index - 1];
     const isOldPrice = isReduction(amount, amounts[index + 1]);
     if (isOldPrice || isOtherAmount(amount) || isConversion(previousAmount, amount)) return [];
-    if (mayOmitUnit(previousAmount, amount) || mayOmitMagnitude(amount)) {
+    if (mayOmitUnit(previousAmount, amount) || mayOmitMagnitude(amount) || mayBeRate(amount)) {
       return { ...amount, value: null };
     }
     return isReduction(previousAmount, amount) ? { ...amount, isAskingPrice: true } : amount;
@@ -55,14 +62,14 @@ export function findPriceCandidates(quantities: Quantity[], message: string): Pr
 }
 
 function findPerUnit(label: string): ListingUnit | undefined {
-  const match = PER_UNIT_LABEL_REGEX.exec(label);
-  return UNITS_BY_TERM.get(match?.slice(1).join('') ?? '');
+  const unitTerm = PER_UNIT_LABEL_REGEX.exec(label)?.slice(1).find(Boolean);
+  return UNITS_BY_TERM.get(unitTerm ?? '');
 }
 
 function hasAskingContext(quantity: Quantity, previousQuantity: Quantity | undefined): boolean {
   const { label, textBefore, textAfter } = quantity;
   if (ASKING_LABEL_REGEX.test(label) || ASKING_SUFFIX_REGEX.test(textAfter)) return true;
-  if (quantity.perUnit ?? findPerUnit(label)) return true;
+  if (quantity.perUnit) return true;
 
   // An amount that no word describes is the price: "5 acres, $60,000".
   if (previousQuantity?.unit && AREA_CONNECTOR_REGEX.test(textBefore)) {
@@ -78,7 +85,7 @@ function isMoney({ numeral, value, unit, perUnit, currencies, label }: Quantity)
   if (perUnit) return true;
   if (currencies) return value === null || value >= MIN_TOTAL_PRICE;
   if (numeral.endsWith('m')) return MILLION_LABEL_REGEX.test(label);
-  if (value === null) return /[^\d.,x ]|^[1-9].*[0x]{3}$/.test(numeral);
+  if (value === null) return LARGE_NUMERAL_REGEX.test(numeral);
 
   const mayBeIdentifier = /^\d+$/.test(numeral) && !ASKING_LABEL_REGEX.test(label);
   return value >= MIN_TOTAL_PRICE_WITHOUT_CURRENCY && !mayBeIdentifier;
@@ -108,6 +115,11 @@ function isConversion(first: Quantity | undefined, second: Quantity): boolean {
 function mayOmitUnit(first: Quantity | undefined, second: Quantity): boolean {
   if (!first?.perUnit || second.perUnit || !isOtherAmount(first)) return false;
   return (second.value ?? 0) < 2 * (first.value ?? 0);
+}
+
+/** Detects an amount that may be per unit although no unit is attached to it: "100坪 @15万円". */
+function mayBeRate({ perUnit, textBefore, textAfter }: Quantity): boolean {
+  return !perUnit && (/@ ?$/.test(textBefore) || DETACHED_UNIT_REGEX.test(textAfter));
 }
 
 /** Detects "ไร่ละ 1.2", which omits "ล้าน", and "매매가 25,000", which omits "만원". */

@@ -68,7 +68,8 @@ function createQuantity(
   previousEndIndex: number,
   language: Language,
 ): Quantity {
-  const [matchedText, prefix, numeral = '', unit = '', half, perUnit = ''] = match;
+  const [matchedText] = match;
+  const { prefix, numeral = '', unit = '', half, perUnit = '' } = match.groups ?? {};
   const endIndex = match.index + matchedText.length;
   const textBefore = match.input.slice(previousEndIndex, match.index).slice(-CONTEXT_LENGTH);
   const textAfter = match.input.slice(endIndex, endIndex + CONTEXT_LENGTH);
@@ -78,6 +79,8 @@ function createQuantity(
     MASK_PREFIX_REGEX.test(textBefore) ||
     OPEN_ENDED_SUFFIX_REGEX.test(textAfter) ||
     (LARGE_MAGNITUDE_REGEX.test(matchedText) && POSSIBLE_REMAINDER_REGEX.test(textAfter)) ||
+    // A Japanese 畝 is 99 m², and a Chinese one 667 m².
+    (language === 'ja' && unit === '畝') ||
     // Outside Russian, "118 200" is as likely two numbers as one.
     (language !== 'ru' && /\d \d/.test(numeral) && !numeral.endsWith(' 000'));
   const value = isIndefinite ? null : parseNumberInput(numeral, language);

@@ -3,7 +3,11 @@ import { normaliseNumberText } from '@/core/numbers/normaliseNumberText';
 import { UNIT_PATTERN } from './areaUnitTerms';
 import { joinRegexes } from './joinRegexes';
 
+/** Rai, ngan and square wah: "2-1-50". */
 const TRIPLE_PATTERN = String.raw`(\d{1,4}) ?[-–] ?(0?[0-3]) ?[-–] ?(\d{1,2}(?:\.\d{1,2})?)(?![\d-])`;
+const TRIPLE_UNIT_PATTERN = String.raw`\(?(?:ไร่(?!ละ)|rai\b|ตร\.?ว\.?(?!\.? ?ละ))`;
+const TRIPLE_LABEL_PATTERN =
+  '(?:เนื้อที่|พื้นที่|(?:ขาย|(?<![ก-์]))ที่ดิน|ขนาด|area|size)(?:รวม|ทั้งหมด)?[ :]{0,3}';
 const TRIPLE_REPLACEMENT = '$1ไร่$2งาน$3วา ';
 
 const IDENTIFIER_REGEX = joinRegexes(
@@ -28,7 +32,7 @@ const HOMOGRAPH_REGEX = joinRegexes(
     /สามารถ|(?:สาม|สี่)แยก|ห้า[งม]|ล้านนา|พันธ|ร้อยเอ็ด|วา[งว]/,
     /\d{1,2} ?bath\b|\bwon['’]t|\btry(?= [a-z])|р-н/,
     /[三五七九]通一平|千[万萬][不别別]|平[坦整地房屋成]|平方(?:公里|千米|キロ)|甲[種种建]|ライ[ンフ]/,
-    /(?<![\d万萬千百])[\d一两兩三][块塊]|(?<= )(?:원[주룸]|평[택창지탄])/,
+    /(?<![\d万萬千百])[\d一两兩三][块塊]|(?<= )(?:원[주룸]|평[택창지탄일균])/,
   ],
   'g',
 );
@@ -50,20 +54,8 @@ const REWRITE_RULES: [pattern: RegExp, replacement: string][] = [
   [/(ติด(?:ถนน|คลอง|น้ำ|แม่น้ำ)) ?\d{1,2} ?วา/g, '$1 #'],
   [/(?<=(?:тыс|руб|\.р|000|₽)\.?) сотка/g, ' за сотку'],
   // "2-1-50" can be a date, so it needs a unit after it or a label before it.
-  [
-    new RegExp(
-      String.raw`(?<![\d-])${TRIPLE_PATTERN} ?\(?(?:ไร่(?!ละ)|rai\b|ตร\.?ว\.?(?!\.? ?ละ))`,
-      'g',
-    ),
-    TRIPLE_REPLACEMENT,
-  ],
-  [
-    new RegExp(
-      `(?<=(?:เนื้อที่|พื้นที่|(?:ขาย|(?<![ก-์]))ที่ดิน|ขนาด|area|size)(?:รวม|ทั้งหมด)?[ :]{0,3})${TRIPLE_PATTERN}`,
-      'g',
-    ),
-    TRIPLE_REPLACEMENT,
-  ],
+  [new RegExp(`(?<![\\d-])${TRIPLE_PATTERN} ?${TRIPLE_UNIT_PATTERN}`, 'g'), TRIPLE_REPLACEMENT],
+  [new RegExp(`(?<=${TRIPLE_LABEL_PATTERN})${TRIPLE_PATTERN}`, 'g'), TRIPLE_REPLACEMENT],
   // "ๆ" repeats the unit: "5 ไร่ๆละ 2 แสน".
   [new RegExp(`(${UNIT_PATTERN}) ?ๆ ?ละ`, 'g'), '$1 $1ละ'],
   // "1평당 50만" and "一坪12萬" state a unit price and no area.

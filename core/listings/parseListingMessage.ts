@@ -1,6 +1,7 @@
 import { intersectCurrencies } from '@/core/numbers/currencyMarkers';
 import type { Language } from '@/core/settings/settings';
 
+import { PLOT_COUNT_REGEX } from './areaKeywords';
 import { detectMessageLanguage } from './detectMessageLanguage';
 import { findPlotAreas, hasConflictingAreas } from './findPlotAreas';
 import { findPriceCandidates } from './findPriceCandidates';
@@ -34,15 +35,14 @@ export function parseListingMessage(text: string, language: Language): ListingDe
 
   const areas = findPlotAreas(quantities, message);
   // With several plots in one message, a price may belong to any of them.
-  if (hasConflictingAreas(areas)) return { areaSqM: null, price: null, currency: null };
+  if (hasConflictingAreas(areas) || PLOT_COUNT_REGEX.test(message)) {
+    return { areaSqM: null, price: null, currency: null };
+  }
   const areaSqM = areas[0]?.areaSqM || null;
 
   const candidates = findPriceCandidates(quantities, message);
   const price = selectPrice(candidates, areas);
-  if (price === null) return { areaSqM, price, currency: null };
-
-  const currency =
-    selectCurrency(candidates, messageLanguage) ?? selectCurrency(quantities, messageLanguage);
+  const currency = price === null ? null : selectCurrency(candidates, messageLanguage);
   return { areaSqM, price, currency };
 }
 

@@ -19,7 +19,7 @@ export const ASKING_SUFFIX_REGEX = joinRegexes([
 /** The label of a deposit, instalment, rent, fee, valuation, budget, old price or other plot. */
 export const OTHER_AMOUNT_LABEL_REGEX = joinRegexes([
   /มัดจำ|จอง|ดาวน์|ผ่อน|งวด|เช่า|ประเมิน|จำนอง|ขายฝาก|กู้|หนี้|ภาษี|รายได้|กำไร|งบ|ทุน|ส่วนลด|ประหยัด/,
-  /(?<!คุ้ม)ค่า|เดิม|เคย|ซื้อมา|ขายไป|ขายได้|เพิ่งขาย|แปลงติดกัน|ปีที่แล้ว|ปีก่อน|ราคาตลาด|แถวน[ีั]้|แปลงข้าง|ข้าง ?ๆ|ข้างเคียง|ถูกกว่า|หมดไป/,
+  /(?<!คุ้ม)ค่า|เดิม|เคย|ซื้อมา|ขายไป|ขายได้|เพิ่งขาย|แปลงติดกัน|ปีที่แล้ว|ปีก่อน|ราคาตลาด|แถวน[ีั]้|แปลงข้าง|ข้าง ?ๆ|ข้างเคียง|ถูกกว่า|หมดไป|เสนอราคา/,
   /เริ่ม|(?:จาก(?:ราคา)?(?:\S{2,8}ละ)?|(?<!ต)ลด(?:ราคา|ให้|ไป|ลง|ได้|อีก|ทันที)*|ไม่เกิน|ไม่ถึง|เกือบ|(?<!บอ)กว่า)$/,
   /\b(?:deposit|down(?! to)|earnest|payments?|instal\w+|rent\w*|lease[ds]?|tax(?:es)?|fees?|hoa|dues|rates|commission)\b/,
   /\b(?:apprais\w+|assess\w+|valu\w+|worth|estimate\w*|quote\w*|income|loan|mortgage|owe[ds]?|budget|monthly|annual\w*)\b/,
@@ -37,7 +37,7 @@ export const OTHER_AMOUNT_SUFFIX_REGEX = joinRegexes([
   /^ ?(?:ต่อ|\/ ?)(?:เดือน|ปี|งวด|ด\.)/,
   /^ (?:(?:an?|per) [a-z]|(?:in |for )?(?:down|deposit|earnest|monthly|yearly|annual|off\b|below|under|less|tax|rent|fee|discount|reduction|price (?:cut|drop)|pcm|p\.?a\b))/,
   /^ ?(?:в (?:месяц|мес|год)|ежемесячно|задат|аванс|скидк)/,
-  /^(?:の?値[下引]|の手付|引き|安く|的?(?:[定订訂押租]金|首付)|[一每][年月]|[一每][个個]月| ?(?:인하|할인|내렸|낮췄|깎|대출 ?(?:가능|있)))/,
+  /^(?:の?値[下引]|の手付|引き|安く|かか[りるっ]|的?(?:[定订訂押租]金|首付)|[一每][年月]|[一每][个個]月| ?(?:인하|할인|내렸|낮췄|깎|대출 ?(?:가능|있)))/,
   /^\/[^ \d]|^ ?\/ ?(?:mo|y|мес|год|[月年월년])/,
 ]);
 
@@ -49,7 +49,7 @@ export const OTHER_RATE_LABEL_REGEX = joinRegexes([
 
 /** The text between an old price and the price that replaces it. */
 export const REDUCTION_REGEX =
-  /^ ?(?:to|до|から|에서|[-=]?>|[→⇒➡]) ?$|เหลือ|\b(?:now|reduced|dropped)\b|теперь|降[到至]/;
+  /^ ?(?:to|до|から|에서|[-=]?>|[→⇒➡]) ?$|เหลือ|\b(?:now|reduced|dropped)\b|теперь|стал[ао]|降[价價]?[到至]/;
 
 export const RENTAL_REGEX =
   /ให้เช่า|\b(?:for|to) (?:rent|lease|let)\b|сда[мюеё]|в аренду|貸地|借地|[出招]租|承包|流转|임대|전세/;

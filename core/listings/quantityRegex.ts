@@ -21,8 +21,8 @@ const NUMERAL = `${DIGITS}(?:${ASIAN_TERMS}|${EUROPEAN_TERMS})?|${WORD_NUMERAL}`
 
 /** Signs, codes and Chinese currency names precede an amount. Other words only follow it. */
 const CURRENCY_PREFIX = `(?:(?=[$£¥฿₠-₿a-z]|..?[幣币金铢銖])${CURRENCY_PATTERN} ?){0,2}`;
-/** Leaves the sign of "5 $40,000" to the next amount, and the "บ" of "2 บ่อ" to its word. */
-const CURRENCY_SUFFIX = String.raw`(?:\.-)?(?:(?! ${CURRENCY_PATTERN}\d) ?${CURRENCY_PATTERN}(?!(?<=บ)[ก-์])| ?\(${CURRENCY_PATTERN}\)){0,2}`;
+/** Leaves the sign of "5 $40,000" to the next amount. */
+const CURRENCY_SUFFIX = String.raw`(?:\.-)?(?:(?! ${CURRENCY_PATTERN}\d) ?${CURRENCY_PATTERN}| ?\(${CURRENCY_PATTERN}\)){0,2}`;
 /** Leaves the unit of "2 ล้าน ไร่ละ 5 แสน" to the next amount. */
 const UNIT = String.raw`${UNIT_PATTERN}(?!\.? ?ละ|า ?ละ|당|[単單单数數]|[あ当]たり)`;
 const PER_UNIT = String.raw`\(?(?:/|per|an?|ต่อ|за|每|一) ?(?:1 ?)?(?<perUnit>${UNIT})`;

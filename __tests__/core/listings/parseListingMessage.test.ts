@@ -85,6 +85,61 @@ describe('parseListingMessage', () => {
     expect(parseListingMessage('ติดทางหลวง 118 200 ตร.ว.', 'th').areaSqM).toBeNull();
   });
 
+  it.each(['2 ไร่ 1 ง. 50 ว.', '2 ไร่ 1 งาน 50 ติดถนน', '4莱2岸'])(
+    'returns no area when the unit of a part is omitted or unknown in %s',
+    (text) => {
+      expect(parseListingMessage(text, 'en').areaSqM).toBeNull();
+    },
+  );
+
+  it.each([
+    ['a count of jobs', 'พรุ่งนี้ติด 2 งานครับ'],
+    ['an address number', 'ไปดูที่หมู่ 4 ไร่ส้ม'],
+    ['the first syllable of a word', '1월 3 평일에 오세요'],
+  ])('does not read %s as an area', (_description, text) => {
+    expect(parseListingMessage(text, 'en').areaSqM).toBeNull();
+  });
+
+  it('reads an area in ngan that is the whole text', () => {
+    expect(parseListingMessage('2 งาน', 'th').areaSqM).toBe(800);
+  });
+
+  it('does not read a Japanese 畝 as a Chinese mu', () => {
+    expect(parseListingMessage('3畝の畑です', 'ja').areaSqM).toBeNull();
+  });
+
+  it.each(['100坪 @15万円', '100坪、価格は15万円（坪）'])(
+    'does not read a possible unit price as the total in %s',
+    (text) => {
+      expect(parseListingMessage(text, 'ja').price).toBeNull();
+    },
+  );
+
+  it.each([
+    ['10 сот., было 1 500 000, стало 1 350 000 р.', 1_350_000],
+    ['300坪，原價1,200萬，降價至1,080萬', 10_800_000],
+  ])('reads the reduced price in %s', (text, expected) => {
+    expect(parseListingMessage(text, 'en').price).toBe(expected);
+  });
+
+  it('reads the price that で joins to an area', () => {
+    expect(parseListingMessage('264㎡で3200万円', 'ja').price).toBe(32_000_000);
+  });
+
+  it('returns nothing when the message counts several plots', () => {
+    expect(parseListingMessage('3 lots of 2 acres, asking $40,000', 'en')).toEqual({
+      areaSqM: null,
+      price: null,
+      currency: null,
+    });
+  });
+
+  it('does not take the currency from an unrelated amount', () => {
+    const text = '2 rai, asking 5 million. Taxi there is $10.';
+
+    expect(parseListingMessage(text, 'en')).toMatchObject({ price: 5_000_000, currency: null });
+  });
+
   it('takes the currency of 元 from the interface language when the script does not tell', () => {
     expect(parseListingMessage('50坪 售800000元', 'zh-Hant').currency).toBe('TWD');
   });
