@@ -6,6 +6,8 @@ import { MIN_TOUCH_TARGET } from './layout';
 import type { MapColors } from './mapColors';
 
 export const CAMERA_ANIMATION_MS = 300;
+/** Fits the buttons and the scale bar of an interactive map. */
+export const MIN_MAP_HEIGHT = 190;
 export const ROUTE_WIDTH = 4;
 export const ROUTE_DASH_PATTERN = [9, 7];
 /** For the digits that are drawn on a map. */

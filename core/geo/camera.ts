@@ -1,6 +1,7 @@
 import type { MapRegion } from '@/core/dependencies/map';
 
 import type { Coordinates } from './coordinates';
+import { getDistanceM } from './getDistanceM';
 import { type Point, projectCoordinates, unprojectPoint } from './mercator';
 
 /** The width of the world in pixels at zoom level 0. Each level doubles it. */
@@ -60,6 +61,12 @@ export function getCoordinatesAt(viewPoint: Point, camera: Camera, size: Size): 
     x: camera.x + (viewPoint.x - size.width / 2) / camera.worldSize,
     y: camera.y + (viewPoint.y - size.height / 2) / camera.worldSize,
   });
+}
+
+/** Returns the scale at the centre of the view. */
+export function getMetresPerPixel(camera: Camera): number {
+  const adjacentPixel = { x: camera.x + 1 / camera.worldSize, y: camera.y };
+  return getDistanceM(unprojectPoint(camera), unprojectPoint(adjacentPixel));
 }
 
 /** Moves the content of the view by `offset` pixels. */

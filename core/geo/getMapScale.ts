@@ -1,8 +1,6 @@
-import type { Camera } from './camera';
+import { type Camera, getMetresPerPixel } from './camera';
 import { floorToRoundNumber } from './floorToRoundNumber';
-import { getDistanceM } from './getDistanceM';
 import { METRES_PER_FOOT, METRES_PER_MILE } from './lengthUnits';
-import { unprojectPoint } from './mercator';
 
 const MAX_WIDTH_PX = 88;
 /** Shorter imperial distances are written in feet. */
@@ -15,8 +13,7 @@ interface MapScale {
 
 /** Returns a round distance in metres, or in feet or miles, and its width at the view's centre. */
 export function getMapScale(camera: Camera, isImperial: boolean): MapScale {
-  const adjacentPixel = { x: camera.x + 1 / camera.worldSize, y: camera.y };
-  const metresPerPixel = getDistanceM(unprojectPoint(camera), unprojectPoint(adjacentPixel));
+  const metresPerPixel = getMetresPerPixel(camera);
   const maxDistanceM = MAX_WIDTH_PX * metresPerPixel;
   const imperialUnitM = maxDistanceM < MIN_MILES_DISTANCE_M ? METRES_PER_FOOT : METRES_PER_MILE;
   const unitM = isImperial ? imperialUnitM : 1;

@@ -1,38 +1,49 @@
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { StyleSheet, useColorScheme, View } from 'react-native';
-import NativeMap, { type MapPressEvent, PROVIDER_GOOGLE } from 'react-native-maps';
+import NativeMap, { type MapPressEvent, PROVIDER_GOOGLE, type Region } from 'react-native-maps';
 
 import { DARK_GOOGLE_MAP_STYLE, getMapColors } from '@/constants/mapColors';
 import { CAMERA_ANIMATION_MS } from '@/constants/mapShapes';
 import type { MapProps } from '@/core/dependencies/map';
+import { fitCamera } from '@/core/geo/camera';
 
 import { convertFromLatLng, convertFromNativeRegion, convertToNativeRegion } from './conversions';
-import { MapFeatures } from './MapFeatures';
+import { MapMarkers } from './MapMarkers';
+import { RouteLine } from './RouteLine';
 
 /** Crashes natively in a build without a Google Maps key. */
 export function GoogleMap({
   region,
+  polyline,
   mapType,
   isInteractive,
   bottomInset = 0,
   onRegionChange,
   onPress,
-  ...featureProps
+  ...markerProps
 }: MapProps): ReactElement {
   const isDark = useColorScheme() === 'dark';
+  const colors = getMapColors(isDark);
   const mapRef = useRef<NativeMap>(null);
   const [initialRegion] = useState(() => convertToNativeRegion(region));
   const appliedRegionRef = useRef(region);
   const [isMapReady, setIsMapReady] = useState(false);
-  const [hasSize, setHasSize] = useState(false);
-  // Before both, Android ignores a camera or padding change, or throws.
-  const canMoveCamera = isMapReady && hasSize;
+  const [size, setSize] = useState({ width: 0, height: 0 });
+  const [visibleRegion, setVisibleRegion] = useState(region);
+  // Android ignores an earlier camera change, or throws.
+  const canMoveCamera = isMapReady && size.width > 0 && size.height > 0;
 
   useEffect(() => {
     if (!canMoveCamera || region === appliedRegionRef.current) return;
     appliedRegionRef.current = region;
     mapRef.current?.animateToRegion(convertToNativeRegion(region), CAMERA_ANIMATION_MS);
   }, [canMoveCamera, region]);
+
+  function handleRegionChange(nativeRegion: Region): void {
+    const nextRegion = convertFromNativeRegion(nativeRegion);
+    setVisibleRegion(nextRegion);
+    onRegionChange?.(nextRegion);
+  }
 
   function handlePress({ nativeEvent }: MapPressEvent): void {
     // The map also receives the presses on its markers.
@@ -42,7 +53,7 @@ export function GoogleMap({
   return (
     <View
       testID="google-map"
-      onLayout={({ nativeEvent: { layout } }) => setHasSize(layout.width > 0 && layout.height > 0)}
+      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
       style={[StyleSheet.absoluteFill, !isInteractive && styles.static]}
     >
       <NativeMap
@@ -62,15 +73,20 @@ export function GoogleMap({
         toolbarEnabled={false}
         moveOnMarkerPress={false}
         onMapReady={() => setIsMapReady(true)}
-        onRegionChangeComplete={(visibleRegion) =>
-          onRegionChange?.(convertFromNativeRegion(visibleRegion))
-        }
+        onRegionChangeComplete={handleRegionChange}
         onPress={handlePress}
         // A tap on a place label raises only this event.
         onPoiClick={({ nativeEvent }) => onPress?.(convertFromLatLng(nativeEvent.coordinate))}
         style={StyleSheet.absoluteFill}
       >
-        <MapFeatures {...featureProps} colors={getMapColors(isDark)} />
+        {polyline && canMoveCamera && (
+          <RouteLine
+            polyline={polyline}
+            camera={fitCamera(visibleRegion, size)}
+            color={colors.route}
+          />
+        )}
+        <MapMarkers {...markerProps} colors={colors} />
       </NativeMap>
     </View>
   );

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { RowDivider } from '@/components/Card';
+import { Card, RowDivider } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
-
-import { MapControlCard } from '../MapControlCard';
+import { MAP_CONTROL_SHADOW } from '@/constants/mapColors';
 
 interface ZoomButtonsProps {
   onZoom: (factor: number) => void;
@@ -13,7 +13,7 @@ interface ZoomButtonsProps {
 export function ZoomButtons({ onZoom }: ZoomButtonsProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <MapControlCard>
+    <Card style={styles.card}>
       <IconButton icon="plus" color="primary" label={t('map.zoomIn')} onPress={() => onZoom(2)} />
       <RowDivider />
       <IconButton
@@ -22,6 +22,10 @@ export function ZoomButtons({ onZoom }: ZoomButtonsProps): ReactElement {
         label={t('map.zoomOut')}
         onPress={() => onZoom(0.5)}
       />
-    </MapControlCard>
+    </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { alignSelf: 'flex-start', boxShadow: MAP_CONTROL_SHADOW },
+});

@@ -1,13 +1,7 @@
 import type { ReactElement } from 'react';
-import { Polyline } from 'react-native-maps';
 
 import type { MapColors } from '@/constants/mapColors';
-import {
-  getMarkerShape,
-  getUserShape,
-  ROUTE_DASH_PATTERN,
-  ROUTE_WIDTH,
-} from '@/constants/mapShapes';
+import { getMarkerShape, getUserShape } from '@/constants/mapShapes';
 import type { MapProps } from '@/core/dependencies/map';
 
 import { convertFromLatLng, convertToLatLng } from './conversions';
@@ -15,34 +9,22 @@ import { ShapeMarker } from './ShapeMarker';
 
 const Z_INDEX = { user: 1, marker: 2, selectedMarker: 3 };
 
-interface MapFeaturesProps extends Pick<
+interface MapMarkersProps extends Pick<
   MapProps,
-  'markers' | 'polyline' | 'userPosition' | 'onMarkerPress' | 'onMarkerDragEnd'
+  'markers' | 'userPosition' | 'onMarkerPress' | 'onMarkerDragEnd'
 > {
   colors: MapColors;
 }
 
-export function MapFeatures({
+export function MapMarkers({
   markers,
-  polyline,
   userPosition,
   colors,
   onMarkerPress,
   onMarkerDragEnd,
-}: MapFeaturesProps): ReactElement {
+}: MapMarkersProps): ReactElement {
   return (
     <>
-      {polyline && polyline.points.length > 1 && (
-        <Polyline
-          key={polyline.isDashed ? 'dashed' : 'solid'}
-          coordinates={polyline.points.map(convertToLatLng)}
-          strokeColor={colors.route}
-          strokeWidth={ROUTE_WIDTH}
-          // With the default round cap, Android draws each dash as a dot.
-          lineCap="butt"
-          lineDashPattern={polyline.isDashed ? ROUTE_DASH_PATTERN : undefined}
-        />
-      )}
       {userPosition && (
         <ShapeMarker
           shape={getUserShape(colors)}
