@@ -2,53 +2,52 @@ import {
   createContext,
   type PropsWithChildren,
   type ReactElement,
+  useCallback,
   useEffect,
-  useMemo,
   useState,
 } from 'react';
 
 import type { Settings } from '@/core/settings/settings';
-import { loadSettings } from '@/services/settingsService';
+import { createSettingsService } from '@/services/settingsService';
 
 import { useDependencies } from './DependenciesContext';
 import { useRequiredContext } from './useRequiredContext';
 
-/** Applies `changes` at once, and resolves when they are stored. */
+/** Applies `changes` at once, and resolves when they are stored. They stay applied if it rejects. */
 type UpdateSettings = (changes: Partial<Settings>) => Promise<void>;
 
-const SettingsContext = createContext<{
-  settings: Settings;
-  updateSettings: UpdateSettings;
-} | null>(null);
+const SettingsContext = createContext<Settings | null>(null);
+const UpdateSettingsContext = createContext<UpdateSettings | null>(null);
 
 export function SettingsProvider({ children }: PropsWithChildren): ReactElement | null {
   const dependencies = useDependencies();
+  const [settingsService] = useState(() => createSettingsService(dependencies));
   const [settings, setSettings] = useState<Settings | null>(null);
 
   useEffect(() => {
-    void loadSettings(dependencies).then(setSettings);
-  }, [dependencies]);
+    void settingsService.loadSettings().then(setSettings);
+  }, [settingsService]);
 
-  const value = useMemo(
-    () =>
-      settings && {
-        settings,
-        updateSettings(changes: Partial<Settings>) {
-          const nextSettings = { ...settings, ...changes };
-          setSettings(nextSettings);
-          return dependencies.settingsStore.writeSettings(JSON.stringify(nextSettings));
-        },
-      },
-    [dependencies, settings],
+  const updateSettings = useCallback<UpdateSettings>(
+    (changes) => {
+      setSettings((current) => current && { ...current, ...changes });
+      return settingsService.saveSettings(changes);
+    },
+    [settingsService],
   );
 
-  return value && <SettingsContext value={value}>{children}</SettingsContext>;
+  if (settings === null) return null;
+  return (
+    <UpdateSettingsContext value={updateSettings}>
+      <SettingsContext value={settings}>{children}</SettingsContext>
+    </UpdateSettingsContext>
+  );
 }
 
 export function useSettings(): Settings {
-  return useRequiredContext(SettingsContext, 'SettingsContext').settings;
+  return useRequiredContext(SettingsContext, 'SettingsContext');
 }
 
 export function useUpdateSettings(): UpdateSettings {
-  return useRequiredContext(SettingsContext, 'SettingsContext').updateSettings;
+  return useRequiredContext(UpdateSettingsContext, 'UpdateSettingsContext');
 }

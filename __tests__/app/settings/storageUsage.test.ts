@@ -1,0 +1,74 @@
+import { MutationObserver, QueryClientProvider } from '@tanstack/react-query';
+import { screen } from '@testing-library/react-native';
+
+import { renderApp } from '../../support/renderApp';
+import { pressButton, pressControl, simulateEvent } from '../../support/userActions';
+
+const PLOTS = [{ name: 'Orchard', photos: ['paddy-1', 'paddy-2'], deedScans: ['deed-page-1'] }];
+
+/** Runs a write as any other feature does, and returns its status afterwards. */
+async function runMutation(mutationFn = async () => {}) {
+  const { client } = screen.UNSAFE_getByType(QueryClientProvider).props;
+  const observer = new MutationObserver(client, { mutationFn });
+  await simulateEvent(() => void observer.mutate());
+  return observer.getCurrentResult().status;
+}
+
+it('shows the size of each kind of data', async () => {
+  await renderApp({ plots: PLOTS });
+
+  await pressControl('tab', 'Settings');
+
+  expect(screen.getByText('Photos 200 KB')).toBeVisible();
+  expect(screen.getByText('Deeds 100 KB')).toBeVisible();
+  expect(screen.getByText(/^Notes [1-9]\d*\sKB$/)).toBeVisible();
+});
+
+it('measures again on return to Settings', async () => {
+  const device = await renderApp({ plots: PLOTS });
+  await pressControl('tab', 'Settings');
+  await pressControl('tab', 'Plots');
+  device.files.clear();
+
+  await pressControl('tab', 'Settings');
+
+  expect(screen.getByText('Photos 0 KB')).toBeVisible();
+});
+
+it('measures again after a write while Settings has the focus', async () => {
+  const device = await renderApp({ plots: PLOTS });
+  await pressControl('tab', 'Settings');
+
+  await runMutation(async () => device.files.clear());
+
+  expect(screen.getByText('Photos 0 KB')).toBeVisible();
+});
+
+it('does not scan while another screen has the focus', async () => {
+  const device = await renderApp();
+  await pressControl('tab', 'Settings');
+  await pressControl('tab', 'Plots');
+  const listFiles = jest.spyOn(device.fileStore, 'listFiles');
+
+  await runMutation();
+
+  expect(listFiles).not.toHaveBeenCalled();
+});
+
+it('completes a write without waiting for the scan', async () => {
+  const device = await renderApp();
+  await pressControl('tab', 'Settings');
+  jest.spyOn(device.fileStore, 'listFiles').mockReturnValue(new Promise(() => {}));
+
+  expect(await runMutation()).toBe('success');
+});
+
+it('measures again on Retry after a failed scan', async () => {
+  const device = await renderApp({ plots: PLOTS });
+  jest.spyOn(device.fileStore, 'listFiles').mockRejectedValueOnce(new Error('I/O error'));
+  await pressControl('tab', 'Settings');
+
+  await pressButton('Retry');
+
+  expect(screen.getByText('Photos 200 KB')).toBeVisible();
+});
