@@ -13,6 +13,9 @@ const MAX_LAST_KNOWN_AGE_MS = 60 * 60_000;
 /** A passive refresh leaves the GPS off when the position is newer than this. */
 const REFRESH_INTERVAL_MS = 60_000;
 
+/** A cold GPS start without a network can take this much longer than `LOCATION_TIMEOUT_MS`. */
+const COLD_START_TIMEOUT_MS = 45_000;
+
 /** Where the user is, for distances and route origins. */
 export interface PositionService {
   access: Observable<LocationAccess>;
@@ -57,7 +60,8 @@ export function createPositionService({ locationService }: ServiceContext): Posi
       position.setValue(await locationService.getLastKnownFix(MAX_LAST_KNOWN_AGE_MS));
     }
     if (isReadable && getPositionAgeMs() > REFRESH_INTERVAL_MS) {
-      await publishFreshFix(LOCATION_TIMEOUT_MS);
+      const fix = await publishFreshFix(LOCATION_TIMEOUT_MS);
+      if (!fix) await publishFreshFix(COLD_START_TIMEOUT_MS);
     }
   }
 
