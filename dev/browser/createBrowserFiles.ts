@@ -50,6 +50,15 @@ export async function createBrowserFiles(): Promise<FileAccess> {
     saveTimer = window.setTimeout(() => void set(STORAGE_KEY, files));
   });
 
+  // An image element needs an object URL, and the memory store its own URI.
+  const memoryUris = new Map<string, string>();
+
+  function getUri(filePath: string): string {
+    const objectUrl = getObjectUrl(files.get(filePath));
+    memoryUris.set(objectUrl, memoryStore.getUri(filePath));
+    return objectUrl;
+  }
+
   async function pickFile(): Promise<string | null> {
     const file = await showFileDialog();
     if (!file) return null;
@@ -64,7 +73,11 @@ export async function createBrowserFiles(): Promise<FileAccess> {
   }
 
   return {
-    fileStore: { ...memoryStore, getUri: (filePath) => getObjectUrl(files.get(filePath)) },
+    fileStore: {
+      ...memoryStore,
+      getUri,
+      openReader: (uri) => memoryStore.openReader(memoryUris.get(uri) ?? uri),
+    },
     filePicker: { pickFile },
     shareZipFile,
   };
