@@ -10,9 +10,9 @@ import { type SearchableOption, searchOptions } from '@/core/text/searchOptions'
 
 import { RowDivider } from '../Card';
 import { ChoiceRow } from '../ChoiceRow';
+import { BottomSheet } from './BottomSheet';
 import { SearchField } from '../fields/SearchField';
 import { MessageBlock } from '../states/MessageView';
-import { BottomSheet } from './BottomSheet';
 
 interface ListOption extends SearchableOption {
   /** Secondary text at the end of the row. */

@@ -1,5 +1,5 @@
-import type { AppDriver } from '../support/createAppDriver';
 import type { Scenario } from './scenario';
+import type { AppDriver } from '../support/createAppDriver';
 
 async function openSettings({ findControl, findText, t }: AppDriver) {
   await findControl('tab', t('tabs.settings')).click();
