@@ -4,10 +4,14 @@ import { type AccessibilityProps, StyleSheet, View } from 'react-native';
 import type { ColorToken } from '@/constants/colors';
 import { MIN_TOUCH_TARGET, SPACING } from '@/constants/layout';
 import { joinDetails } from '@/core/text/joinDetails';
+import { useFontScale } from '@/hooks/useFontScale';
 
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
+
+/** From this font scale, the text needs the width of the leading icon. */
+const ICONLESS_FONT_SCALE = 2;
 
 export interface ListRowProps extends AccessibilityProps {
   label: string;
@@ -37,9 +41,11 @@ export function ListRow({
   onPress,
   ...accessibilityProps
 }: ListRowProps): ReactElement {
+  // The icon of a checkbox or radio row shows its state, so it always stays.
+  const isIconShown = useFontScale() < ICONLESS_FONT_SCALE || 'aria-checked' in accessibilityProps;
   const content = (
     <>
-      {icon && <Icon name={icon} color={iconColor} />}
+      {icon && isIconShown && <Icon name={icon} color={iconColor} />}
       <View style={styles.texts}>
         <View style={styles.labels}>
           <Typography variant="value" color={labelColor}>

@@ -1,11 +1,6 @@
 import { type ReactElement, type ReactNode, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Keyboard,
-  type StyleProp,
-  StyleSheet,
-  type ViewStyle,
-} from 'react-native';
+import { Keyboard, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Modal, Portal } from 'react-native-paper';
 import Animated, { FadeInDown } from 'react-native-reanimated';

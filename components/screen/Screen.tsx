@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { RowDivider } from '../Card';
 import { BottomInset } from './BottomInset';
 import { ScreenSnackbar } from './ScreenSnackbar';
 
@@ -20,7 +21,12 @@ export function Screen({ header, footer, children }: ScreenProps): ReactElement 
         {children}
         <ScreenSnackbar />
       </View>
-      {footer || <BottomInset />}
+      {footer || (
+        <>
+          <RowDivider />
+          <BottomInset />
+        </>
+      )}
     </View>
   );
 }
