@@ -1,0 +1,44 @@
+/** A timer can wait for the next frame, so yielding after every chunk would halve the throughput. */
+const YIELD_INTERVAL_MS = 50;
+
+export interface TaskOptions {
+  signal: AbortSignal;
+  /** `fraction` is between 0 and 1. */
+  onProgress: (fraction: number) => void;
+}
+
+export interface ProgressTracker {
+  setTotalBytes: (totalBytes: number) => void;
+  /** Reports progress, then calls `yieldControl`. */
+  addCompletedBytes: (byteCount: number) => Promise<void>;
+  /** Lets the screen render and take taps when that is due. Rejects once the task is aborted. */
+  yieldControl: () => Promise<void>;
+}
+
+/** File calls are synchronous underneath, so awaiting them never reaches the event loop. */
+export function createProgressTracker({ signal, onProgress }: TaskOptions): ProgressTracker {
+  let totalBytes = 0;
+  let completedBytes = 0;
+  let yieldedAtMs = -Infinity;
+
+  async function yieldControl(): Promise<void> {
+    if (performance.now() - yieldedAtMs >= YIELD_INTERVAL_MS) {
+      await new Promise((resolve) => setTimeout(resolve, 0));
+      yieldedAtMs = performance.now();
+    }
+    // React Native's `AbortSignal` has no `throwIfAborted`.
+    if (signal.aborted) throw new Error(`task was aborted after ${completedBytes} bytes`);
+  }
+
+  return {
+    setTotalBytes(byteCount) {
+      totalBytes = byteCount;
+    },
+    addCompletedBytes(byteCount) {
+      completedBytes += byteCount;
+      onProgress(completedBytes < totalBytes ? completedBytes / totalBytes : 1);
+      return yieldControl();
+    },
+    yieldControl,
+  };
+}
