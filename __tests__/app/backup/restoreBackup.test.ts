@@ -1,0 +1,129 @@
+import { screen } from '@testing-library/react-native';
+
+import { getDiaryState, setPickedFile } from '@/__tests__/support/backup/backupHarness';
+import {
+  addEntry,
+  editDocument,
+  flipEntryByte,
+  readBackupFixture,
+  readDocument,
+  setDeclaredSize,
+} from '@/__tests__/support/backup/editArchive';
+import { suspendCall } from '@/__tests__/support/backup/suspendCall';
+import { renderApp } from '@/__tests__/support/renderApp';
+import { pressButton, pressControl, simulateEvent } from '@/__tests__/support/userActions';
+import { StorageFullError } from '@/core/storage/StorageFullError';
+
+const ARCHIVE = readBackupFixture();
+
+async function openSettings(plots = [{ name: 'Local plot' }]) {
+  const device = await renderApp({ plots });
+  await pressControl('tab', 'Settings');
+  return device;
+}
+
+function pickArchive(device, archive = ARCHIVE) {
+  setPickedFile(device, archive);
+  return pressButton('Restore from a backup');
+}
+
+it('shows what the file holds before it adds anything', async () => {
+  const device = await openSettings();
+  await pickArchive(device);
+
+  expect(screen.getByLabelText('3 plots, 3 new')).toBeOnTheScreen();
+  expect(device.listRows('plots')).toHaveLength(1);
+});
+
+it('lists the restored plots', async () => {
+  await pickArchive(await openSettings());
+  await pressButton('Restore');
+  await pressButton('Done');
+  await pressControl('tab', 'Plots');
+
+  expect(screen.getByText('นาขั้นบันได แม่ริม')).toBeOnTheScreen();
+});
+
+it('applies the settings to an empty diary', async () => {
+  const device = await openSettings([]);
+  await pickArchive(device);
+  await pressButton('Restore');
+
+  expect(JSON.parse(await device.settingsStore.readSettings())).toMatchObject({
+    language: 'th',
+    unitSystem: 'metric',
+  });
+});
+
+it('keeps the settings of a diary that has plots', async () => {
+  const device = await openSettings();
+  const initialSettings = await device.settingsStore.readSettings();
+  await pickArchive(device);
+  await pressButton('Restore');
+
+  expect(await device.settingsStore.readSettings()).toBe(initialSettings);
+});
+
+it('says that a second restore has nothing to add', async () => {
+  const device = await openSettings();
+  await pickArchive(device);
+  await pressButton('Restore');
+  await pressButton('Done');
+  await pickArchive(device);
+
+  expect(screen.getByText('Nothing new to restore')).toBeOnTheScreen();
+});
+
+it('shows no dialog when no file is picked', async () => {
+  await openSettings();
+  await pressButton('Restore from a backup');
+
+  expect(screen.queryByText(/Opening the backup|Could not restore/)).toBeNull();
+});
+
+it('leaves the diary and the disk unchanged when the restore is cancelled', async () => {
+  const device = await openSettings();
+  const initialState = getDiaryState(device);
+  const resumeRestore = suspendCall(device.fileStore, 'importFile', 2);
+  await pickArchive(device);
+  await pressButton('Restore');
+
+  await pressButton('Cancel');
+  await simulateEvent(resumeRestore);
+  expect(screen.getByText('Restore this backup?')).toBeOnTheScreen();
+  await pressButton('Cancel');
+
+  expect(getDiaryState(device)).toEqual(initialState);
+});
+
+it.each([
+  [/is not a Land Plot Diary backup/, () => new Uint8Array(100)],
+  [/is incomplete/, () => ARCHIVE.slice(0, -100)],
+  [/is damaged/, () => flipEntryByte(ARCHIVE, 'diary.json')],
+  [/newer version of the app/, () => editDocument(ARCHIVE, (document) => (document.version = 2))],
+  [/outside the backup’s own folders/, () => addEntry(ARCHIVE, '../a.jpg')],
+  [
+    /up to 100 GB of photos and deed pages, and 64 MB of notes/,
+    () => setDeclaredSize(ARCHIVE, 'diary.json', 1e9),
+  ],
+])('names the cause of a refusal: %s', async (expectedMessage, createBytes) => {
+  await pickArchive(await openSettings(), createBytes());
+
+  expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+});
+
+it('reports a damaged photo that it finds while restoring', async () => {
+  const { filePath } = readDocument(ARCHIVE).records.photos[1];
+  await pickArchive(await openSettings(), flipEntryByte(ARCHIVE, filePath));
+  await pressButton('Restore');
+
+  expect(screen.getByText(/This backup is damaged/)).toBeOnTheScreen();
+});
+
+it('reports that the picked file does not fit on the phone', async () => {
+  const device = await openSettings();
+  device.filePicker.pickFile = () => Promise.reject(new StorageFullError());
+  await pressButton('Restore from a backup');
+
+  expect(screen.getByText(/not enough space on this phone/)).toBeOnTheScreen();
+});
