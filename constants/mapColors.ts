@@ -19,9 +19,9 @@ export type MapColors = typeof LIGHT_MAP_COLORS;
 
 const DARK_MAP_COLORS: MapColors = {
   ...LIGHT_MAP_COLORS,
-  land: '#1a2830',
-  minorLine: '#21323b',
-  majorLine: '#2e434e',
+  land: '#131f25',
+  minorLine: '#1b2a32',
+  majorLine: '#293d47',
   intersection: '#587383',
   label: '#8fa5b2',
   marker: DARK_COLORS.primary,

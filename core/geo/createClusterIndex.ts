@@ -5,7 +5,11 @@ import type { MapRegion } from '@/core/dependencies/map';
 import { fitCamera, getVisibleRegion, type Size, TILE_SIZE } from './camera';
 import type { Coordinates } from './coordinates';
 
-const CLUSTER_RADIUS_PX = 60;
+/** A few items merge only where their pins would overlap. Many merge sooner, for fewer markers. */
+const CLUSTER_RADIUS_PX = { sparse: 36, dense: 72 };
+const MAX_SPARSE_ITEM_COUNT = 50;
+/** Without a JIT compiler, small k-d tree leaves cluster faster than the default of 64 items. */
+const NODE_SIZE = 8;
 /** Markers this far outside the view are mounted, so that a pan does not uncover an empty strip. */
 const OVERSCAN_PX = 80;
 
@@ -28,6 +32,7 @@ export function getClusterZoom(region: MapRegion, size: Size): number {
 /** Clusters each zoom level on first use, because a search replaces `items` on every keystroke. */
 export function createClusterIndex<Item extends Coordinates>(items: Item[]): ClusterIndex<Item> {
   type Level = Supercluster<{ item: Item }, object>;
+  const radius = CLUSTER_RADIUS_PX[items.length > MAX_SPARSE_ITEM_COUNT ? 'dense' : 'sparse'];
   const levels = new Map<number, Level>();
   const features = items.map((item): PointFeature<{ item: Item }> => ({
     type: 'Feature',
@@ -36,7 +41,13 @@ export function createClusterIndex<Item extends Coordinates>(items: Item[]): Clu
   }));
 
   function getLevel(zoom: number): Level {
-    const options = { minZoom: zoom, maxZoom: zoom, radius: CLUSTER_RADIUS_PX, extent: TILE_SIZE };
+    const options = {
+      minZoom: zoom,
+      maxZoom: zoom,
+      radius,
+      extent: TILE_SIZE,
+      nodeSize: NODE_SIZE,
+    };
     const level =
       levels.get(zoom) ?? new Supercluster<{ item: Item }, object>(options).load(features);
     levels.set(zoom, level);

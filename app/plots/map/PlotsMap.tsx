@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -21,7 +21,7 @@ import { hasCoordinates } from '@/core/geo/hasCoordinates';
 import type { PlotSummary } from '@/core/plots/plot';
 import { useIsLargeText } from '@/hooks/useFontScale';
 
-import { MapNotices } from './components/MapNotices';
+import { MapHeader } from './components/MapHeader';
 import { PlotsSheet } from './components/PlotsSheet';
 import { type LocatedPlot, usePlotMarkers } from './hooks/usePlotMarkers';
 import { usePlotsViewport } from './hooks/usePlotsViewport';
@@ -34,10 +34,11 @@ const CARD_CLEARANCE = 170;
 interface PlotsMapProps {
   plots: PlotSummary[];
   position: Coordinates | null;
+  filterBar?: ReactNode;
   onOpenPlot: (plotId: string) => void;
 }
 
-export function PlotsMap({ plots, position, onOpenPlot }: PlotsMapProps): ReactElement {
+export function PlotsMap({ plots, position, filterBar, onOpenPlot }: PlotsMapProps): ReactElement {
   const { t } = useTranslation();
   const { MapView } = useDependencies();
   const windowSize = useWindowDimensions();
@@ -104,7 +105,8 @@ export function PlotsMap({ plots, position, onOpenPlot }: PlotsMapProps): ReactE
 
   return (
     <>
-      <MapNotices
+      <MapHeader
+        filterBar={filterBar}
         plotCount={plots.length}
         unlocatedCount={plots.length - locatedPlots.length}
         fixStatus={fixRequest.status}

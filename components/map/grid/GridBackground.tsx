@@ -4,19 +4,16 @@ import { G, Path, Svg } from 'react-native-svg';
 
 import { getUserShape, ROUTE_DASH_PATTERN, ROUTE_WIDTH } from '@/constants/mapShapes';
 import type { MapProps } from '@/core/dependencies/map';
-import { type Camera, getViewPoint, type Size } from '@/core/geo/camera';
+import { getViewPoint } from '@/core/geo/camera';
 import type { Point } from '@/core/geo/mercator';
 
 import { AnchoredShape } from './AnchoredShape';
-import { GridLines } from './GridLines';
+import { GridLines, type GridLinesProps } from './GridLines';
 import { useMapColors } from './useMapColors';
 
 const ROUTE_OUTLINE_WIDTH = ROUTE_WIDTH + 3;
 
-interface GridBackgroundProps extends Pick<MapProps, 'polyline' | 'userPosition'> {
-  camera: Camera;
-  size: Size;
-}
+type GridBackgroundProps = GridLinesProps & Pick<MapProps, 'polyline' | 'userPosition'>;
 
 function formatPath(points: Point[]): string {
   return points.map(({ x, y }, index) => `${index === 0 ? 'M' : 'L'}${x} ${y}`).join('');
@@ -26,6 +23,7 @@ function formatPath(points: Point[]): string {
 export function GridBackground({
   camera,
   size,
+  topInset,
   polyline,
   userPosition,
 }: GridBackgroundProps): ReactElement {
@@ -36,7 +34,7 @@ export function GridBackground({
   return (
     <View aria-hidden style={styles.background}>
       <Svg width={size.width} height={size.height}>
-        <GridLines camera={camera} size={size} />
+        <GridLines camera={camera} size={size} topInset={topInset} />
         {polyline && (
           <G fill="none" strokeLinejoin="round">
             {!polyline.isDashed && (

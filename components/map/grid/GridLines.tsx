@@ -13,9 +13,11 @@ const LABEL_GAP = 4;
 /** The distance from each edge within which a label would be cut off or meet another element. */
 const LABEL_MARGIN = { top: 32, right: 52, bottom: 44 };
 
-interface GridLinesProps {
+export interface GridLinesProps {
   camera: Camera;
   size: Size;
+  /** The height of the buttons that cover the top of the left edge. */
+  topInset?: number;
 }
 
 function isMajorLine({ label }: GridLine): boolean {
@@ -40,7 +42,7 @@ function formatCrossPath({ meridians, parallels }: Graticule): string {
     .join('');
 }
 
-export function GridLines({ camera, size }: GridLinesProps): ReactElement {
+export function GridLines({ camera, size, topInset = 0 }: GridLinesProps): ReactElement {
   const colors = useMapColors();
   const graticule = getGraticule(camera, size);
   const meridians = graticule.meridians.filter(isMajorLine);
@@ -51,7 +53,8 @@ export function GridLines({ camera, size }: GridLinesProps): ReactElement {
       .map(({ offset, label }) => ({ x: offset + LABEL_GAP, y: LABEL_FONT_SIZE + 1, label })),
     ...parallels
       .filter(
-        ({ offset }) => offset > LABEL_MARGIN.top && offset < size.height - LABEL_MARGIN.bottom,
+        ({ offset }) =>
+          offset > topInset + LABEL_MARGIN.top && offset < size.height - LABEL_MARGIN.bottom,
       )
       .map(({ offset, label }) => ({ x: LABEL_GAP, y: offset - LABEL_GAP, label })),
   ];

@@ -25,7 +25,6 @@ function PressableMarker({ marker, point, onPress }: GridMarkerProps): ReactElem
   const tap = useMemo(
     () =>
       Gesture.Tap()
-        .withTestId(`marker-tap-${id}`)
         .runOnJS(true)
         .onStart(() => onPress?.(id)),
     [id, onPress],

@@ -11,7 +11,7 @@ import { NoSatelliteNote } from './NoSatelliteNote';
 import { ScaleBar } from './ScaleBar';
 import { useGridCamera } from './useGridCamera';
 import { useGridGestures } from './useGridGestures';
-import { ZoomButtons } from './ZoomButtons';
+import { ZOOM_BUTTONS_HEIGHT, ZoomButtons } from './ZoomButtons';
 import { MapOverlay } from '../MapOverlay';
 
 interface InteractiveGridProps extends MapProps {
@@ -50,6 +50,7 @@ export function InteractiveGrid({
               <GridBackground
                 camera={camera}
                 size={size}
+                topInset={ZOOM_BUTTONS_HEIGHT}
                 polyline={polyline}
                 userPosition={userPosition}
               />

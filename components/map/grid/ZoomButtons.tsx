@@ -4,7 +4,10 @@ import { StyleSheet } from 'react-native';
 
 import { Card, RowDivider } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
+import { MIN_TOUCH_TARGET } from '@/constants/layout';
 import { MAP_CONTROL_SHADOW } from '@/constants/mapColors';
+
+export const ZOOM_BUTTONS_HEIGHT = 2 * MIN_TOUCH_TARGET;
 
 interface ZoomButtonsProps {
   onZoom: (factor: number) => void;

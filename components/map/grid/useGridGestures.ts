@@ -23,7 +23,6 @@ function createCameraGesture(
   size: Size,
 ): ComposedGesture {
   const pan = Gesture.Pan()
-    .withTestId('map-pan')
     .runOnJS(true)
     .averageTouches(true)
     .onChange(({ changeX, changeY }) =>

@@ -5,7 +5,6 @@ import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-co
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/Button';
-import { RowDivider } from '@/components/Card';
 import { FieldMessage } from '@/components/fields/FieldMessage';
 import { TextField } from '@/components/fields/TextField';
 import { ActionBar } from '@/components/screen/ActionBar';
@@ -77,7 +76,6 @@ export function PinPickerContent({
     >
       <StackHeader title={title} leaveAction="close" onLeave={onClose} />
       <PinPickerMap placement={placement} minHeight={isKeyboardVisible ? 0 : MIN_MAP_HEIGHT} />
-      <RowDivider />
       <ScrollView
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -6,28 +6,31 @@ import { FixRequestBanner } from '@/components/map/FixRequestBanner';
 import type { FixRequestStatus } from '@/components/map/useFixRequest';
 import { NoticeBanner } from '@/components/NoticeBanner';
 
-interface MapNoticesProps {
+interface MapHeaderProps {
+  filterBar: ReactNode;
   plotCount: number;
   unlocatedCount: number;
   fixStatus: FixRequestStatus;
   onShowUnlocated: () => void;
 }
 
-/** Scrolls when large text would leave the map no room. */
-export function MapNotices({
+/** The filter bar and the notices. They scroll when large text would leave the map no room. */
+export function MapHeader({
+  filterBar,
   plotCount,
   unlocatedCount,
   fixStatus,
   onShowUnlocated,
-}: MapNoticesProps): ReactElement {
+}: MapHeaderProps): ReactElement {
   const { t } = useTranslation();
   return (
     <ScrollView
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
-      style={styles.notices}
+      style={styles.header}
     >
       <FixRequestBanner status={fixStatus} />
+      {filterBar}
       {plotCount === 0 && <NoticeBanner tone="primary" icon="magnify" message={t('map.noMatch')} />}
       {unlocatedCount > 0 && (
         <NoticeBanner
@@ -42,5 +45,5 @@ export function MapNotices({
 }
 
 const styles = StyleSheet.create({
-  notices: { flexGrow: 0 },
+  header: { flexGrow: 0, maxHeight: '50%' },
 });
