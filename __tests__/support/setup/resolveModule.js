@@ -5,6 +5,7 @@ const SOURCE_MODULES = [
   'react-native-draggable-flatlist',
   'react-native-gesture-handler',
   'react-native-gesture-handler/ReanimatedSwipeable',
+  'react-native-gesture-handler/jest-utils',
 ];
 
 module.exports = function resolveModule(request, options) {

@@ -52,10 +52,12 @@ export function PlotBrowser({ plots }: PlotBrowserProps): ReactElement {
       {viewMode === 'list' ? (
         <PlotList filters={filters} position={position} onOpenPlot={handleOpenPlot} />
       ) : (
-        <>
-          <PlotFilterBar filters={filters} isSortable={false} />
-          <PlotsMap plots={filters.visiblePlots} position={position} onOpenPlot={handleOpenPlot} />
-        </>
+        <PlotsMap
+          plots={filters.visiblePlots}
+          position={position}
+          filterBar={<PlotFilterBar filters={filters} isSortable={false} />}
+          onOpenPlot={handleOpenPlot}
+        />
       )}
     </Screen>
   );
