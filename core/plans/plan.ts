@@ -8,7 +8,7 @@ export const planSchema = z.object({
   id: z.string().min(1),
   name: z.string().min(1),
   plannedFor: z.iso.date().nullable(),
-  /** Null when the route starts at the first stop. */
+  /** The position that the route was requested from, or null for the first stop. */
   originLat: latitudeSchema.nullable(),
   originLng: longitudeSchema.nullable(),
   totalDurationS: z.number().nonnegative().nullable(),
@@ -38,6 +38,9 @@ export const planStopSchema = z.object({
 
 export type Plan = z.infer<typeof planSchema>;
 export type PlanStop = z.infer<typeof planStopSchema>;
+
+/** The fields that the user edits. */
+export type PlanFields = Pick<Plan, 'name' | 'plannedFor'>;
 
 /** Returns a plan without a route. */
 export function createPlan(fields: Pick<Plan, 'id' | 'name' | 'plannedFor' | 'createdAt'>): Plan {

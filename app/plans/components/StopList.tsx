@@ -1,0 +1,96 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import DraggableFlatList, {
+  type DragEndParams,
+  type RenderItemParams,
+} from 'react-native-draggable-flatlist';
+
+import { SPACING } from '@/constants/layout';
+import { useDependencies } from '@/context/DependenciesContext';
+import type { RouteLeg } from '@/core/dependencies/routingService';
+import { MAX_STOP_COUNT } from '@/core/plans/plan';
+import { countStops, type LocatedStop, type PlanDetail } from '@/core/plans/planDetail';
+
+import { CardSegment } from './CardSegment';
+import { StopRow } from './StopRow';
+
+/** Without it, the list's pan gesture activates before the scroll view's and blocks scrolling. */
+const DRAG_ACTIVATION_DISTANCE = 16;
+
+interface StopListProps {
+  plan: PlanDetail;
+  /** One for each located stop. */
+  legs: RouteLeg[];
+  header: ReactNode;
+  onMove: (fromIndex: number, toIndex: number) => void;
+  onDraggingChange: (isDragging: boolean) => void;
+  /** The rest of the page, which scrolls with the stops. */
+  children: ReactNode;
+}
+
+export function StopList({
+  plan,
+  legs,
+  header,
+  onMove,
+  onDraggingChange,
+  children,
+}: StopListProps): ReactElement {
+  const { systemActions } = useDependencies();
+  const { locatedStops, unlocatedStops } = plan;
+  const rowCount = countStops(plan);
+
+  function handleDragBegin(): void {
+    systemActions.triggerHaptic('selection');
+    onDraggingChange(true);
+  }
+
+  function handleDragEnd({ from, to }: DragEndParams<LocatedStop>): void {
+    onDraggingChange(false);
+    onMove(from, to);
+  }
+
+  function renderStop({ item: stop, drag, isActive }: RenderItemParams<LocatedStop>): ReactElement {
+    const index = locatedStops.indexOf(stop);
+    const placement = { index, leg: legs[index]!, onDrag: drag, onMove };
+    return (
+      <CardSegment rowIndex={index} rowCount={rowCount} isDragged={isActive}>
+        <StopRow plan={plan} stop={stop} placement={placement} />
+      </CardSegment>
+    );
+  }
+
+  return (
+    <DraggableFlatList
+      data={locatedStops}
+      keyExtractor={(stop) => stop.plot.id}
+      renderItem={renderStop}
+      ListHeaderComponent={<View style={styles.header}>{header}</View>}
+      ListFooterComponent={
+        <>
+          {unlocatedStops.map((stop, index) => (
+            <CardSegment
+              key={stop.plot.id}
+              rowIndex={locatedStops.length + index}
+              rowCount={rowCount}
+            >
+              <StopRow plan={plan} stop={stop} placement={null} />
+            </CardSegment>
+          ))}
+          {children}
+        </>
+      }
+      initialNumToRender={MAX_STOP_COUNT}
+      activationDistance={DRAG_ACTIVATION_DISTANCE}
+      onDragBegin={handleDragBegin}
+      onPlaceholderIndexChange={() => systemActions.triggerHaptic('selection')}
+      onDragEnd={handleDragEnd}
+      containerStyle={styles.container}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  header: { paddingBottom: SPACING.md },
+});
