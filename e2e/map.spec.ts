@@ -62,7 +62,7 @@ test('a drag that starts on a pin pans the map and selects nothing', async ({ pa
 
 test('a cluster zooms the map in', async ({ page }) => {
   const { scale, pressButton } = await launchPlotsMap(page);
-  const initialScale = await scale.innerText();
+  const initialScale = (await scale.textContent())!;
 
   await pressButton(/^Group of/);
 

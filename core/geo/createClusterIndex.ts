@@ -6,7 +6,7 @@ import { fitCamera, getVisibleRegion, type Size, TILE_SIZE } from './camera';
 import type { Coordinates } from './coordinates';
 
 /** A few items merge only where their pins would overlap. Many merge sooner, for fewer markers. */
-const CLUSTER_RADIUS_PX = { sparse: 36, dense: 72 };
+const CLUSTER_RADIUS_PX = { sparse: 42, dense: 72 };
 const MAX_SPARSE_ITEM_COUNT = 50;
 /** Without a JIT compiler, small k-d tree leaves cluster faster than the default of 64 items. */
 const NODE_SIZE = 8;
