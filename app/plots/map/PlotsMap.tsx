@@ -34,7 +34,7 @@ const CARD_CLEARANCE = 170;
 interface PlotsMapProps {
   plots: PlotSummary[];
   position: Coordinates | null;
-  filterBar?: ReactNode;
+  filterBar: ReactNode;
   onOpenPlot: (plotId: string) => void;
 }
 
