@@ -1,4 +1,4 @@
-/** A timer can wait for the next frame, so yielding after every chunk would halve the throughput. */
+/** A timer can wait for the next frame, so yielding after every chunk would limit the throughput. */
 const YIELD_INTERVAL_MS = 50;
 
 export interface TaskOptions {

@@ -9,7 +9,7 @@ const RESERVED_SPACE_BYTES = 20e6;
 /** Bounds the document plus its ZIP headers, and its rows plus their indexes and write-ahead log. */
 const DISK_BYTES_PER_DOCUMENT_BYTE = 3;
 
-export interface ContentSize {
+interface ContentSize {
   documentBytes: number;
   imageBytes: number;
 }

@@ -13,6 +13,7 @@ import { suspendCall } from '@/__tests__/support/backup/suspendCall';
 import { renderApp } from '@/__tests__/support/renderApp';
 import { pressButton, pressControl, simulateEvent } from '@/__tests__/support/userActions';
 import { StorageFullError } from '@/core/storage/StorageFullError';
+import { createI18n } from '@/locales/createI18n';
 
 const ARCHIVE = readBackupFixture();
 
@@ -53,6 +54,13 @@ it('applies the settings to an empty diary', async () => {
     language: 'th',
     unitSystem: 'metric',
   });
+});
+
+it('shows the result in the restored language', async () => {
+  await pickArchive(await openSettings([]));
+  await pressButton('Restore');
+
+  expect(screen.getByText(createI18n('th').t('backup.restoredTitle'))).toBeOnTheScreen();
 });
 
 it('keeps the settings of a diary that has plots', async () => {

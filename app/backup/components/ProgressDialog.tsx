@@ -39,9 +39,6 @@ export function ProgressDialog({ title, progress, onCancel }: ProgressDialogProp
 
   return (
     <Dialog title={title} onClose={() => setIsConfirming(true)}>
-      <Typography variant="value" color="onSurfaceVariant">
-        {t('backup.keepOpen')}
-      </Typography>
       <View style={styles.progress}>
         <View>
           <ProgressBar
@@ -56,6 +53,7 @@ export function ProgressDialog({ title, progress, onCancel }: ProgressDialogProp
           {percent === undefined ? t('backup.preparing') : t('backup.percent', { percent })}
         </Typography>
       </View>
+      <Typography color="onSurfaceVariant">{t('backup.keepOpen')}</Typography>
       <Button
         variant="outlined"
         label={t('actions.cancel')}

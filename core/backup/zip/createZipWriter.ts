@@ -4,7 +4,7 @@ import { Zip, type ZipInputFile } from 'fflate';
 import { type ByteSource, type ChunkHandler, readChunks } from './readChunks';
 import { STORED_METHOD } from './zipRecords';
 
-export interface ZipWriter {
+interface ZipWriter {
   /** Stores `source` uncompressed. Await each call before the next. */
   addEntry: (path: string, source: ByteSource) => Promise<void>;
   writeCentralDirectory: () => Promise<void>;
