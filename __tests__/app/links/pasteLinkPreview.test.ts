@@ -55,6 +55,17 @@ it('leaves a price without a currency unticked', async () => {
   expect(screen.getByRole('checkbox', { name: 'Asking price, ฿1,500,000' })).not.toBeChecked();
 });
 
+it('saves the price in the currency that the user chooses', async () => {
+  const device = await pasteText(`2 rai, price 1.5M ${PLACE_LINK}`);
+
+  await pressButton(/^Currency,/);
+  await enterText('Search by name or code', 'JPY');
+  await pressControl('radio', /JPY/);
+  await pressButton('Save');
+
+  expect(device.listRows('plots')).toMatchObject([{ price: 1_500_000, currency: 'JPY' }]);
+});
+
 it('says that only the first of several links is used', async () => {
   await pasteText(`${AGENT_MESSAGE} ${SHORT_LINK}`);
 
@@ -98,4 +109,31 @@ it('keeps the text when storage is full', async () => {
 
   expect(screen.getByText(/^Storage full/)).toBeVisible();
   expect(screen.getByLabelText('Link or message')).toHaveDisplayValue(AGENT_MESSAGE);
+});
+
+describe('a manual pin', () => {
+  async function placePinForText(text: string) {
+    const device = await pasteText(text);
+    await pressButton('Place pin');
+    await enterText('Coordinates', '13.7563, 100.5018');
+    await pressButton('Done');
+    return device;
+  }
+
+  it('is saved with the text', async () => {
+    const device = await placePinForText('Behind the temple');
+
+    await pressButton('Save');
+
+    expect(device.listRows('plots')).toMatchObject([{ lat: 13.7563, notes: 'Behind the temple' }]);
+  });
+
+  it('does not apply to a later text', async () => {
+    const device = await placePinForText('Behind the temple');
+
+    await enterText('Link or message', PLACE_LINK);
+    await pressButton('Save');
+
+    expect(device.listRows('plots')).toMatchObject([{ lat: 18.8701, lng: 99.1365 }]);
+  });
 });
