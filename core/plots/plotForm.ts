@@ -21,7 +21,8 @@ const PRICE_UNITS = Object.values(UNITS_BY_SYSTEM).flatMap((units) => units.pric
 export const plotValuesSchema = plotSchema
   .pick({ currency: true, aspect: true, slope: true, soil: true, documentType: true })
   .extend({
-    name: z.string(),
+    /** Null while unedited, because a link can resolve and name the plot under the open form. */
+    name: z.string().nullable(),
     areaTexts: z.array(z.string()),
     priceText: z.string(),
     priceBasis: z.enum(['total', ...PRICE_UNITS]),
@@ -50,7 +51,7 @@ export interface PlotFormResult {
 
 export function getPlotValues(plot: Plot, settings: EntrySettings): PlotValues {
   return {
-    name: plot.name ?? '',
+    name: null,
     areaTexts: formatAreaFields(plot.areaSqM, settings),
     priceText: plot.price === null ? '' : formatNumber(plot.price, settings.language, 2),
     priceBasis: 'total',
@@ -97,7 +98,7 @@ export function parsePlotValues(
   const changes = {
     ...areaFields.area,
     ...(values.pin && getPinChanges(values.pin)),
-    name: trimToNull(values.name.replace(/\s+/g, ' ')),
+    ...(values.name !== null && { name: trimToNull(values.name.replace(/\s+/g, ' ')) }),
     price: priceField.price,
     currency: values.currency,
     aspect: values.aspect,

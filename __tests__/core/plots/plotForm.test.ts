@@ -54,3 +54,7 @@ it('clears the accuracy when the pin was moved', () => {
 it('stores a blank name as null', () => {
   expect(editPlot({ name: 'Meadow' }, { name: ' \n ' }).changes?.name).toBeNull();
 });
+
+it('writes no name unless it was edited', () => {
+  expect(editPlot({}, { notes: 'Call the owner' }).changes).not.toHaveProperty('name');
+});

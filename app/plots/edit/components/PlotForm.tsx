@@ -31,6 +31,7 @@ export function PlotForm({ plot, restoredForm }: PlotFormProps): ReactElement {
   const { region } = useSettings();
   const form = usePlotForm(plot, restoredForm);
   const { values, setValues } = form;
+  const storedName = plot.name ?? '';
 
   return (
     <FormScreen
@@ -41,8 +42,8 @@ export function PlotForm({ plot, restoredForm }: PlotFormProps): ReactElement {
     >
       <TextField
         label={t('plot.name')}
-        value={values.name}
-        onChangeText={(name) => setValues({ name })}
+        value={values.name ?? storedName}
+        onChangeText={(name) => setValues({ name: name === storedName ? null : name })}
       />
       <AreaSection form={form} />
       <PriceSection form={form} />
