@@ -8,7 +8,7 @@ async function dragBy(page: Page, target: Locator, deltaX: number, deltaY: numbe
   await target.hover();
   const { x, y, width, height } = (await target.boundingBox())!;
   await page.mouse.down();
-  await page.mouse.move(x + width / 2 + deltaX, y + height / 2 + deltaY, { steps: 40 });
+  await page.mouse.move(x + width / 2 + deltaX, y + height / 2 + deltaY, { steps: 5 });
   await page.mouse.up();
 }
 
@@ -44,4 +44,27 @@ test('the stops, the map and the cards scroll as one page', async ({ page }) => 
 
   await expect(app.findControl('link', 'Fix the map')).toBeInViewport();
   await expect(app.findControl('button', /^Stop 1,/)).not.toBeInViewport();
+});
+
+test('a tap on a drag handle leaves the rows pressable', async ({ page }) => {
+  const app = createAppDriver(page);
+  await app.launchApp('seed=sample');
+  await openPlan(app, /^Second look/);
+
+  await app.phone.getByText('1', { exact: true }).first().click();
+  await app.pressButton(/^Stop 1,/);
+
+  await expect(app.findControl('heading', 'Hang Dong meadow')).toBeVisible();
+});
+
+test('a plan row opens its plan after a cancelled swipe', async ({ page }) => {
+  const app = createAppDriver(page);
+  await app.launchApp('seed=sample');
+  await app.openPlot('Hang Dong meadow');
+  await dragBy(page, app.findControl('button', /^Second look/), -140, 0);
+  await app.pressButton('Cancel');
+
+  await app.pressButton(/^Second look/);
+
+  await expect(app.findControl('button', 'Order from here')).toBeVisible();
 });

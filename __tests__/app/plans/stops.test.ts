@@ -132,16 +132,19 @@ describe('a stop', () => {
 });
 
 describe('Add stops', () => {
-  it('appends the plots in the order of selection', async () => {
-    await renderPlan({ seed: createPlanSeed({ plotIds: ['middle'] }) });
+  it.each([1, 2])(
+    'appends the plots in the order of selection at font scale %d',
+    async (fontScale) => {
+      await renderPlan({ fontScale, seed: createPlanSeed({ plotIds: ['middle'] }) });
 
-    await pressButton('Add stops');
-    await pressControl('checkbox', /^Near/);
-    await pressControl('checkbox', /^Far/);
-    await pressButton('Add 2 stops');
+      await pressButton('Add stops');
+      await pressControl('checkbox', /^Near/);
+      await pressControl('checkbox', /^Far/);
+      await pressButton('Add 2 stops');
 
-    expect(listStopNames()).toEqual(['Middle', 'Near', 'Far']);
-  });
+      expect(listStopNames()).toEqual(['Middle', 'Near', 'Far']);
+    },
+  );
 
   it('offers neither a stop of the plan nor an archived plot', async () => {
     const plots = [NEAR_PLOT, MIDDLE_PLOT, { ...FAR_PLOT, status: 'archived' as const }];

@@ -10,6 +10,7 @@ import { Screen } from '@/components/screen/Screen';
 import { StackHeader } from '@/components/screen/StackHeader';
 import { MessageBlock } from '@/components/states/MessageView';
 import { countStops, type PlanDetail } from '@/core/plans/planDetail';
+import { useIsLargeText } from '@/hooks/useFontScale';
 
 import { PlanMenuButton } from './PlanMenuButton';
 import { PlanSettingsCard } from './PlanSettingsCard';
@@ -30,23 +31,29 @@ export function PlanDetailContent({ storedPlan }: PlanDetailContentProps): React
   // A key and not a flag, because a change of stops cancels a drag without an end event.
   const [draggedRouteKey, setDraggedRouteKey] = useState<string | null>(null);
   const { plan, handleMove } = useStopOrder(storedPlan);
-  const routing = usePlanRouting(plan, draggedRouteKey === plan.routeKey);
+  const isDragging = draggedRouteKey === plan.routeKey;
+  const routing = usePlanRouting(plan, isDragging);
   const { route, orderFromHere } = routing;
   const hasRoute = plan.locatedStops.length > 0;
+  // Two stacked buttons would leave little room for the stops.
+  const isAddButtonInPage = useIsLargeText() && hasRoute;
 
   const header = (
     <StackHeader title={plan.name} isSingleLine>
       <PlanMenuButton plan={plan} />
     </StackHeader>
   );
+  const addButton = (
+    <Button
+      variant={hasRoute ? 'outlined' : 'filled'}
+      icon="plus"
+      label={t('addStops.title')}
+      onPress={() => navigation.navigate('AddStops', { planId: plan.id })}
+    />
+  );
   const footer = (
     <ActionBar>
-      <Button
-        variant={hasRoute ? 'outlined' : 'filled'}
-        icon="plus"
-        label={t('addStops.title')}
-        onPress={() => navigation.navigate('AddStops', { planId: plan.id })}
-      />
+      {!isAddButtonInPage && addButton}
       {hasRoute && (
         <Button
           icon="navigation-variant"
@@ -70,8 +77,9 @@ export function PlanDetailContent({ storedPlan }: PlanDetailContentProps): React
         plan={plan}
         legs={route.legs}
         header={banners}
+        isDragging={isDragging}
         onMove={handleMove}
-        onDraggingChange={(isDragging) => setDraggedRouteKey(isDragging ? plan.routeKey : null)}
+        onDraggingChange={(hasStarted) => setDraggedRouteKey(hasStarted ? plan.routeKey : null)}
       >
         <PageContent>
           {countStops(plan) === 0 && (
@@ -81,6 +89,7 @@ export function PlanDetailContent({ storedPlan }: PlanDetailContentProps): React
               message={t('planDetail.emptyMessage')}
             />
           )}
+          {isAddButtonInPage && addButton}
           {hasRoute && <RouteCard plan={plan} route={route} isLoading={routing.isLoading} />}
           <PlanSettingsCard plan={plan} />
           {hasRoute && <RoutingCredits />}

@@ -78,7 +78,7 @@ export function PlotPlanRow({ plan, plot }: PlotPlanRowProps): ReactElement {
       >
         <View style={styles.fill}>
           <ListRow
-            icon="map-marker-path"
+            icon={isLargeText ? undefined : 'map-marker-path'}
             label={plan.name}
             description={joinDetails([date, stopLabel])}
             onPress={handlePress}

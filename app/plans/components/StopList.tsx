@@ -4,6 +4,7 @@ import DraggableFlatList, {
   type DragEndParams,
   type RenderItemParams,
 } from 'react-native-draggable-flatlist';
+import type { NativeViewGestureHandlerProps } from 'react-native-gesture-handler';
 
 import { SPACING } from '@/constants/layout';
 import { useDependencies } from '@/context/DependenciesContext';
@@ -14,14 +15,15 @@ import { countStops, type LocatedStop, type PlanDetail } from '@/core/plans/plan
 import { CardSegment } from './CardSegment';
 import { StopRow } from './StopRow';
 
-/** Without it, the list's pan gesture activates before the scroll view's and blocks scrolling. */
-const DRAG_ACTIVATION_DISTANCE = 16;
+/** Above the platforms' scroll slop, or the list's pan gesture would block scrolling. */
+const DRAG_ACTIVATION_DISTANCE = 12;
 
 interface StopListProps {
   plan: PlanDetail;
   /** One for each located stop. */
   legs: RouteLeg[];
   header: ReactNode;
+  isDragging: boolean;
   onMove: (fromIndex: number, toIndex: number) => void;
   onDraggingChange: (isDragging: boolean) => void;
   /** The rest of the page, which scrolls with the stops. */
@@ -32,6 +34,7 @@ export function StopList({
   plan,
   legs,
   header,
+  isDragging,
   onMove,
   onDraggingChange,
   children,
@@ -39,6 +42,10 @@ export function StopList({
   const { systemActions } = useDependencies();
   const { locatedStops, unlocatedStops } = plan;
   const rowCount = countStops(plan);
+  // The list is Gesture Handler's FlatList, whose scroll gesture would cancel a fast drag.
+  const scrollGestureProps: Pick<NativeViewGestureHandlerProps, 'enabled'> = {
+    enabled: !isDragging,
+  };
 
   function handleDragBegin(): void {
     systemActions.triggerHaptic('selection');
@@ -62,6 +69,7 @@ export function StopList({
 
   return (
     <DraggableFlatList
+      {...scrollGestureProps}
       data={locatedStops}
       keyExtractor={(stop) => stop.plot.id}
       renderItem={renderStop}
