@@ -5,13 +5,13 @@ import { createInstance, type i18n } from 'i18next';
 
 import type { Language } from '@/core/settings/settings';
 
-import { ENGLISH } from './english';
+import english from './en.json';
 
 export function createI18n(language: Language): i18n {
   const instance = createInstance({
     lng: language,
     fallbackLng: 'en',
-    resources: { en: { translation: ENGLISH } },
+    resources: { en: { translation: english } },
     initAsync: false,
     interpolation: { escapeValue: false },
   });

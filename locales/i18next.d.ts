@@ -1,7 +1,7 @@
-import type { ENGLISH } from './english';
+import type english from './en.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: typeof ENGLISH };
+    resources: { translation: typeof english };
   }
 }
