@@ -10,6 +10,9 @@ export const PRESSED_OPACITY = 0.7;
 
 export const FIELD_HEIGHT = 50;
 
+/** A longer error or snackbar scrolls, so that it cannot fill the screen at large text sizes. */
+export const MAX_MESSAGE_HEIGHT = 160;
+
 export const MIN_TOUCH_TARGET = 48;
 
 /** The style of a button that holds one icon. */

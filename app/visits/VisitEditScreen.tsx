@@ -20,7 +20,15 @@ export function VisitEditScreen({ route }: ScreenProps<'VisitEdit'>): ReactEleme
   const title = t(visitId === null ? 'visitEdit.newTitle' : 'visitEdit.editTitle');
 
   if (plot && (visit || visitId === null)) {
-    return <VisitForm title={title} plot={plot} visit={visit} restoredForm={restoredForm} />;
+    return (
+      <VisitForm
+        key={visitId}
+        title={title}
+        plot={plot}
+        visit={visit}
+        restoredForm={restoredForm}
+      />
+    );
   }
   return (
     <Screen header={<StackHeader title={title} leaveAction="close" />}>

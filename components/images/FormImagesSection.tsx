@@ -2,17 +2,15 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ICON_SIZE, RADIUS, ROUND_TOUCH_TARGET, SPACING } from '@/constants/layout';
-import { useDiaryTheme } from '@/context/ThemeContext';
+import { SPACING } from '@/constants/layout';
 import type { ImageFile } from '@/core/images/image';
 import type { FormState } from '@/hooks/forms/useDiaryForm';
 
-import { Icon } from '../Icon';
 import { Section } from '../Section';
-import { Touchable } from '../Touchable';
 import { AddImageTile } from './AddImageTile';
 import { FullScreenImages } from './FullScreenImages';
 import { ImageButton } from './ImageButton';
+import { RemoveImageButton } from './RemoveImageButton';
 
 interface FormImagesSectionProps {
   title: string;
@@ -33,7 +31,6 @@ export function FormImagesSection({
   children,
 }: FormImagesSectionProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useDiaryTheme();
   const [viewedIndex, setViewedIndex] = useState<number | null>(null);
   const { imageKind, imagePicker, removedImageIds } = form;
   const images = [...savedImages.filter(({ id }) => !removedImageIds.includes(id)), ...form.images];
@@ -54,15 +51,11 @@ export function FormImagesSection({
               onPress={() => setViewedIndex(index)}
               style={styles.square}
             />
-            <Touchable
-              aria-label={t(`images.${imageKind}.remove`, { number: index + 1 })}
-              onPress={() => form.removeImage(image.id)}
-              style={styles.removeButton}
-            >
-              <View style={[styles.removeIcon, { backgroundColor: colors.overlay }]}>
-                <Icon name="close" size={ICON_SIZE.sm} color="onOverlay" />
-              </View>
-            </Touchable>
+            <RemoveImageButton
+              kind={imageKind}
+              imageIndex={index}
+              onRemove={() => form.removeImage(image.id)}
+            />
           </View>
         ))}
         <View style={styles.cell}>
@@ -89,6 +82,4 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs },
   cell: { width: '33.33%', padding: SPACING.xs },
   square: { width: '100%', aspectRatio: 1 },
-  removeButton: { ...ROUND_TOUCH_TARGET, position: 'absolute', top: 0, right: 0 },
-  removeIcon: { padding: SPACING.xs, borderRadius: RADIUS.card },
 });

@@ -12,13 +12,12 @@ import { PinPicker } from '../map/PinPicker';
 import { TextButton } from '../TextButton';
 import { PinPreview } from './PinPreview';
 
-export type LocationRowProps = Partial<
-  Pick<ListRowProps, 'icon' | 'iconColor' | 'label' | 'description'>
->;
+export type LocationRowProps = Partial<ListRowProps>;
 
 interface EditableLocationCardProps {
   location: PlotLocation | null;
-  /** Replaces parts of the default row, to show the progress of a fix. */
+  isDraft?: boolean;
+  /** Replaces parts of the row under the map. */
   rowProps?: LocationRowProps;
   onPinChange: (pin: Coordinates) => void;
 }
@@ -26,6 +25,7 @@ interface EditableLocationCardProps {
 /** A location, or the lack of one, with the button that opens the pin picker. */
 export function EditableLocationCard({
   location,
+  isDraft,
   rowProps,
   onPinChange,
 }: EditableLocationCardProps): ReactElement {
@@ -35,7 +35,7 @@ export function EditableLocationCard({
 
   return (
     <Card>
-      {location && <PinPreview coordinates={location} />}
+      {location && <PinPreview coordinates={location} isDraft={isDraft} />}
       <ListRow
         icon={location ? 'map-marker-outline' : 'map-marker-question-outline'}
         label={location ? t('location.pinned') : t('location.none')}

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SPACING } from '@/constants/layout';
+import { MAX_MESSAGE_HEIGHT, SPACING } from '@/constants/layout';
 import type { FormState } from '@/hooks/forms/useDiaryForm';
 
 import { Button } from '../Button';
@@ -15,9 +15,6 @@ import { ActionBar } from './ActionBar';
 import { PageContent } from './PageContent';
 import { Screen } from './Screen';
 import { StackHeader } from './StackHeader';
-
-/** A longer message scrolls, so that it cannot push Save off the screen at large text sizes. */
-const MAX_ERROR_HEIGHT = 160;
 
 interface FormScreenProps {
   title: string;
@@ -104,5 +101,5 @@ export function FormScreen({
 }
 
 const styles = StyleSheet.create({
-  error: { flexGrow: 0, maxHeight: MAX_ERROR_HEIGHT },
+  error: { flexGrow: 0, maxHeight: MAX_MESSAGE_HEIGHT },
 });

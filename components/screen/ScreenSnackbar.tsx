@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
-import { RADIUS } from '@/constants/layout';
+import { MAX_MESSAGE_HEIGHT, RADIUS } from '@/constants/layout';
 import { useShowSnackbar, useSnackbarMessage } from '@/context/SnackbarContext';
 
 import { Typography } from '../Typography';
@@ -22,14 +22,17 @@ export function ScreenSnackbar(): ReactElement | null {
       style={styles.snackbar}
       wrapperStyle={styles.wrapper}
     >
-      <Typography role="alert" color="surface">
-        {message}
-      </Typography>
+      <ScrollView style={styles.message}>
+        <Typography role="alert" color="surface">
+          {message}
+        </Typography>
+      </ScrollView>
     </Snackbar>
   );
 }
 
 const styles = StyleSheet.create({
+  message: { maxHeight: MAX_MESSAGE_HEIGHT },
   wrapper: { paddingBottom: 0 },
   snackbar: { borderRadius: RADIUS.card },
 });

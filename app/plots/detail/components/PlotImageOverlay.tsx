@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DeleteImageDialog } from '@/components/images/DeleteImageDialog';
 import { FullScreenImages } from '@/components/images/FullScreenImages';
 import { ActionSheet } from '@/components/overlays/ActionSheet';
-import { ConfirmDialog } from '@/components/overlays/ConfirmDialog';
 
 import type { PlotImages } from '../hooks/usePlotImages';
 
@@ -52,9 +52,9 @@ export function PlotImageOverlay({ plotImages }: PlotImageOverlayProps): ReactEl
       );
     case 'deleteDialog':
       return (
-        <ConfirmDialog
-          title={t(`images.${kind}.deleteTitle`, { number: overlay.imageIndex + 1 })}
-          message={t(`images.${kind}.deleteMessage`)}
+        <DeleteImageDialog
+          kind={kind}
+          imageIndex={overlay.imageIndex}
           onConfirm={() => deleteImage(overlay.imageIndex)}
           onClose={handleClose}
         />

@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card } from '@/components/Card';
-import { ListRow } from '@/components/ListRow';
-import { EditableLocationCard } from '@/components/location/EditableLocationCard';
-import { PinPreview } from '@/components/location/PinPreview';
+import {
+  EditableLocationCard,
+  type LocationRowProps,
+} from '@/components/location/EditableLocationCard';
 import { SYSTEM_MAPS_APP } from '@/constants/mapsApp';
 import { useFormatters } from '@/context/LocaleContext';
 import { useServices } from '@/context/ServicesContext';
-import { type Coordinates, getCoordinates } from '@/core/geo/coordinates';
+import type { Coordinates } from '@/core/geo/coordinates';
 import { getDistanceM } from '@/core/geo/getDistanceM';
 import { getPinUrl } from '@/core/geo/mapsAppUrls';
-import type { Plot } from '@/core/plots/plot';
+import { getPlotLocation, type Plot } from '@/core/plots/plot';
 import { useAction } from '@/hooks/useAction';
 import { useOpenUrl } from '@/hooks/useOpenUrl';
 import { usePosition } from '@/hooks/usePosition';
@@ -27,20 +27,27 @@ export function PlotLocationCard({ plot }: PlotLocationCardProps): ReactElement 
   const openUrl = useOpenUrl();
   const position = usePosition();
   const pinAction = useAction((pin: Coordinates) => plotService.setPin(plot.id, pin));
-  const coordinates = getCoordinates(plot);
+  const location = getPlotLocation(plot);
 
-  if (coordinates === null)
-    return <EditableLocationCard location={null} onPinChange={pinAction.run} />;
+  function getRowProps(): LocationRowProps {
+    if (location === null) return {};
+    return {
+      icon: 'directions',
+      label: t('location.openInMaps'),
+      description: null,
+      accessory: null,
+      value: position && formatDistance(getDistanceM(position, location)),
+      trailingIcon: 'chevron-right',
+      onPress: () => openUrl(getPinUrl(location, SYSTEM_MAPS_APP)),
+    };
+  }
+
   return (
-    <Card>
-      <PinPreview coordinates={coordinates} isDraft={plot.status === 'draft'} />
-      <ListRow
-        icon="directions"
-        label={t('location.openInMaps')}
-        value={position && formatDistance(getDistanceM(position, coordinates))}
-        trailingIcon="chevron-right"
-        onPress={() => openUrl(getPinUrl(coordinates, SYSTEM_MAPS_APP))}
-      />
-    </Card>
+    <EditableLocationCard
+      location={location}
+      isDraft={plot.status === 'draft'}
+      rowProps={getRowProps()}
+      onPinChange={pinAction.run}
+    />
   );
 }

@@ -29,7 +29,7 @@ export function PlotMenuButton({ plot }: PlotMenuButtonProps): ReactElement {
   const unarchiveAction = useAction(() => plotService.unarchivePlot(plot.id));
   const deleteAction = useAction(async () => {
     await plotService.deletePlot(plot.id);
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
   });
 
   const actions: SheetAction[] = [
