@@ -5,13 +5,16 @@ import { createInstance, type i18n } from 'i18next';
 
 import type { Language } from '@/core/settings/settings';
 
-import english from './en.json';
+import { loadTranslations } from './loadTranslations';
 
 export function createI18n(language: Language): i18n {
   const instance = createInstance({
     lng: language,
     fallbackLng: 'en',
-    resources: { en: { translation: english } },
+    resources: {
+      en: { translation: loadTranslations('en') },
+      [language]: { translation: loadTranslations(language) },
+    },
     initAsync: false,
     interpolation: { escapeValue: false },
   });

@@ -30,10 +30,9 @@ it('reserves ¥ for the yuan in Simplified Chinese', () => {
 });
 
 it('places the symbol by the pattern of the language', () => {
-  const i18n = createI18n('ru');
-  i18n.addResource('ru', 'translation', 'money.withSymbol', '{{amount}} {{symbol}}');
+  const { formatPrice } = createFormatters({ t: createI18n('ru').t, language: 'ru' });
 
-  expect(createFormatters({ t: i18n.t, language: 'ru' }).formatPrice(12.5, 'RUB')).toBe('12,50 ₽');
+  expect(formatPrice(12.5, 'RUB')).toBe('12,50\u00a0₽');
 });
 
 it.each([
