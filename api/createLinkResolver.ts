@@ -4,7 +4,7 @@ import type { LinkResolver } from '@/core/dependencies/linkResolver';
 import { parseMapLink } from '@/core/links/parseMapLink';
 import { unwrapUrl } from '@/core/links/unwrapUrl';
 
-import { createHttpClient, type HttpClientOptions } from './createHttpClient';
+import { createHttpClient, type HttpClientOptions, type HttpFetch } from './createHttpClient';
 import { getSafeRequestUrl } from './getSafeRequestUrl';
 import { runWithTimeout } from './runWithTimeout';
 
@@ -12,8 +12,8 @@ const RESOLVE_TIMEOUT_MS = 10_000;
 const MAX_HOP_COUNT = 5;
 const REDIRECT_STATUSES = [301, 302, 303, 307, 308];
 
-export function createLinkResolver(options: HttpClientOptions): LinkResolver {
-  const httpClient = createHttpClient(options);
+export function createLinkResolver({ fetch, userAgent }: HttpClientOptions): LinkResolver {
+  const httpClient = createHttpClient({ fetch: createHeadersOnlyFetch(fetch), userAgent });
 
   async function followRedirects(shortLinkUrl: string, signal: AbortSignal): Promise<string> {
     const requestedUrls = new Set<string>();
@@ -41,7 +41,7 @@ export function createLinkResolver(options: HttpClientOptions): LinkResolver {
     const headRedirectUrl = headResponse && getRedirectUrl(headResponse, url);
     if (headRedirectUrl) return headRedirectUrl;
 
-    const response = await httpClient.get(url, { signal, responseType: 'text' });
+    const response = await httpClient.get(url, { signal });
     if (isRetryableStatus(response.status)) {
       throw new Error(`GET ${url} returned HTTP status ${response.status}`);
     }
@@ -50,6 +50,17 @@ export function createLinkResolver(options: HttpClientOptions): LinkResolver {
 
   return {
     resolve: (url) => runWithTimeout(RESOLVE_TIMEOUT_MS, (signal) => followRedirects(url, signal)),
+  };
+}
+
+/** A link can lead to a file of any size, which expo/fetch buffers until the request is aborted. */
+function createHeadersOnlyFetch(fetch: HttpFetch): HttpFetch {
+  return async (url, init) => {
+    const controller = new AbortController();
+    init.signal?.addEventListener('abort', () => controller.abort());
+    const { status, headers } = await fetch(url, { ...init, signal: controller.signal });
+    controller.abort();
+    return { status, headers, text: () => Promise.resolve('') };
   };
 }
 

@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+
 import { startLoopbackServer } from '@/__tests__/support/startLoopbackServer';
 import { createLinkResolver } from '@/api/createLinkResolver';
 
@@ -97,6 +99,20 @@ describe('requests', () => {
     await resolver.resolve(SHORT_URL);
 
     expect(requests[0].headers['user-agent']).toBe('LandPlotDiary/1.0');
+  });
+
+  it('closes the connection instead of downloading a response body', async () => {
+    let connectionClosed;
+    const { resolver } = await startResolver({
+      [SHORT_URL]: (request, response) => {
+        if (request.method === 'HEAD') return response.end();
+        connectionClosed = once(response, 'close');
+        response.write('first chunk of an unterminated body');
+      },
+    });
+
+    expect(await resolver.resolve(SHORT_URL)).toBe(SHORT_URL);
+    await connectionClosed;
   });
 
   it.each([
