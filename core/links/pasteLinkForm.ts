@@ -53,6 +53,11 @@ export function parsePastedMessage(text: string, language: Language): PastedMess
   return { ...linkMessage, listing };
 }
 
+/** False when the edit clears the text or changes its link or coordinates. */
+export function isSamePlace(text: string, editedText: string): boolean {
+  return editedText.trim() !== '' && dequal(parseLinkMessage(text), parseLinkMessage(editedText));
+}
+
 /** Returns `userSelection` if it was made for `listing`, and otherwise the default selection. */
 export function getListingSelection(
   listing: ListingDetails,

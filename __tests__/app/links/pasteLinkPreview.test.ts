@@ -128,6 +128,15 @@ describe('a manual pin', () => {
     expect(device.listRows('plots')).toMatchObject([{ lat: 13.7563, notes: 'Behind the temple' }]);
   });
 
+  it('is kept when the user adds to the text', async () => {
+    const device = await placePinForText('Behind the temple');
+
+    await enterText('Link or message', 'Behind the temple, on the left');
+    await pressButton('Save');
+
+    expect(device.listRows('plots')).toMatchObject([{ lat: 13.7563, lng: 100.5018 }]);
+  });
+
   it('does not apply to a later text', async () => {
     const device = await placePinForText('Behind the temple');
 

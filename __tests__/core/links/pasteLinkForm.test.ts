@@ -1,6 +1,7 @@
 import {
   getDraftFields,
   getListingSelection,
+  isSamePlace,
   parsePastedMessage,
 } from '@/core/links/pasteLinkForm';
 
@@ -85,5 +86,17 @@ describe('getListingSelection', () => {
     const selection = getListingSelection({ ...LISTING, price: 500_000 }, userSelection, 'USD');
 
     expect(selection).toMatchObject({ isPriceSelected: true, currency: 'THB' });
+  });
+});
+
+describe('isSamePlace', () => {
+  it.each([
+    ['a note added to a link', NAME_ONLY_LINK, `${NAME_ONLY_LINK} Call first`, true],
+    ['a corrected word', 'Behind the tempel', 'Behind the temple', true],
+    ['another link', 'https://example.com/1', 'https://example.com/2', false],
+    ['added coordinates', 'Behind the temple', 'Behind the temple 18.8701, 99.1365', false],
+    ['a cleared field', 'Behind the temple', '', false],
+  ])('compares the texts after %s', (_description, text, editedText, expectedResult) => {
+    expect(isSamePlace(text, editedText)).toBe(expectedResult);
   });
 });

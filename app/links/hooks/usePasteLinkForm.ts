@@ -9,6 +9,7 @@ import { MAX_LINK_TEXT_LENGTH } from '@/core/links/maxLinkTextLength';
 import {
   getDraftFields,
   getListingSelection,
+  isSamePlace,
   type ListingSelection,
   parsePastedMessage,
   type PastedMessage,
@@ -66,7 +67,7 @@ export function usePasteLinkForm(restoredForm: UnfinishedForm | undefined): Past
   function setText(nextText: string): void {
     setIsTyping(nextText !== '' && Math.abs(nextText.length - text.length) < MIN_PASTE_LENGTH);
     clearClipboardText();
-    setValues({ text: nextText, pin: null });
+    setValues({ text: nextText, pin: pin && isSamePlace(text, nextText) ? pin : null });
   }
 
   function saveDraft(): void {
