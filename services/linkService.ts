@@ -1,7 +1,7 @@
 import { type FinalLinkResult, getLinkFields } from '@/core/links/linkState';
 import { parseMapLink } from '@/core/links/parseMapLink';
 import type { DraftFields } from '@/core/links/pasteLinkForm';
-import { createPlot, getPlotLocation } from '@/core/plots/plot';
+import { createPlot } from '@/core/plots/plot';
 import * as formRepository from '@/database/formRepository';
 import * as linkRepository from '@/database/linkRepository';
 import * as plotRepository from '@/database/plotRepository';
@@ -34,12 +34,11 @@ export function createLinkService(context: ServiceContext): LinkService {
 
   function storeLinkResult(plotId: string, result: FinalLinkResult): Promise<void> {
     return database.runTransaction(async (sql) => {
-      // The user can have named, pinned or deleted the plot during the request.
+      // During the request, the user can name, delete or pin the plot. A pin clears `linkStatus`.
       const plot = await plotRepository.findPlot(sql, plotId);
       if (plot?.linkStatus !== 'pending') return;
       await plotRepository.updatePlot(sql, plotId, {
         ...getLinkFields(result),
-        ...getPlotLocation(plot),
         name: plot.name ?? result.label ?? null,
       });
     });
