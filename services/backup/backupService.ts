@@ -9,7 +9,7 @@ import { restoreBackup, type RestoreResult } from './restoreBackup';
 
 /** An operation that fails or is aborted rejects, keeps the diary as it was, and leaves no file. */
 export interface BackupService {
-  /** Writes the archive to a temporary file, which lasts until the next backup or launch. */
+  /** Writes the archive to a temporary file, which lasts until the next launch. */
   createBackup: (settings: Settings, options: TaskOptions) => Promise<CreatedBackup>;
   /** Opens the file picker and validates the file. Returns null when the user picks none. */
   pickBackup: (options: TaskOptions) => Promise<BackupPreview | null>;

@@ -1,9 +1,10 @@
+import { lightFormat } from 'date-fns/lightFormat';
+
 import { DOCUMENT_PATH, serialiseBackupDocument } from '@/core/backup/backupDocument';
 import type { ProgressTracker } from '@/core/backup/createProgressTracker';
 import { countRecords, listImagePaths, type RecordCounts } from '@/core/backup/diaryRecords';
 import { assertContentFits, assertContentSize, sumSizeBytes } from '@/core/backup/sizeLimits';
 import { createZipWriter } from '@/core/backup/zip/createZipWriter';
-import { getLocalDate } from '@/core/calendar/localDate';
 import type { BinaryWriter, FileInfo, FileStore } from '@/core/dependencies/fileStore';
 import type { Settings } from '@/core/settings/settings';
 
@@ -76,9 +77,6 @@ export async function createBackup(
   progress: ProgressTracker,
 ): Promise<CreatedBackup> {
   const { fileStore, appVersion } = context;
-  // An earlier archive of this launch would double the space that the backup takes.
-  await fileStore.deleteTemporaryFiles();
-
   const now = new Date();
   const createdAt = now.toISOString();
   const storedDiary = await readStoredDiary(context);
@@ -97,7 +95,9 @@ export async function createBackup(
   assertContentFits(size, fileStore.getFreeSpaceBytes());
   progress.setTotalBytes(size.documentBytes + size.imageBytes);
 
-  const writer = await fileStore.openTemporaryWriter(`land-plot-diary-${getLocalDate(now)}.zip`);
+  // The time makes the name unique: another app can still be reading an earlier archive.
+  const fileName = `land-plot-diary-${lightFormat(now, 'yyyy-MM-dd-HHmmss')}.zip`;
+  const writer = await fileStore.openTemporaryWriter(fileName);
   const sizeBytes = await runOrDiscardFile(fileStore, writer.uri, () =>
     runAndClose(writer, () =>
       runWithSpaceCheck(fileStore, () =>

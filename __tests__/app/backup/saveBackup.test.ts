@@ -37,7 +37,7 @@ it('passes the archive to the share sheet', async () => {
   await pressButton('Save or send');
 
   expect(device.systemActions.shareZipFile).toHaveBeenCalledWith(
-    'memory:///cache/land-plot-diary-2027-01-06.zip',
+    expect.stringMatching(/\/land-plot-diary-2027-01-06-\d{6}\.zip$/),
   );
 });
 

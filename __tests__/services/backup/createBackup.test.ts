@@ -89,12 +89,15 @@ describe('with a missing image file', () => {
   });
 });
 
-it('keeps only the latest archive of a launch', async () => {
+it('keeps an earlier archive, which the receiving app can still be reading', async () => {
   await createBackup();
-  jest.setSystemTime(new Date(2027, 0, 7, 12));
+  jest.setSystemTime(new Date(2027, 0, 6, 12, 0, 30));
   await createBackup();
 
-  expect(listArchivePaths()).toEqual(['cache/land-plot-diary-2027-01-07.zip']);
+  expect(listArchivePaths()).toEqual([
+    'cache/land-plot-diary-2027-01-06-120000.zip',
+    'cache/land-plot-diary-2027-01-06-120030.zip',
+  ]);
 });
 
 it('reports progress that rises to 1', async () => {
