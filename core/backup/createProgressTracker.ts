@@ -3,8 +3,8 @@ const YIELD_INTERVAL_MS = 50;
 
 export interface TaskOptions {
   signal: AbortSignal;
-  /** `fraction` is between 0 and 1. */
-  onProgress: (fraction: number) => void;
+  /** Called at most once for each integer `percent` from 0 to 100, because each call renders. */
+  onProgress: (percent: number) => void;
 }
 
 export interface ProgressTracker {
@@ -19,6 +19,7 @@ export interface ProgressTracker {
 export function createProgressTracker({ signal, onProgress }: TaskOptions): ProgressTracker {
   let totalBytes = 0;
   let completedBytes = 0;
+  let reportedPercent: number | null = null;
   let yieldedAtMs = -Infinity;
 
   async function yieldControl(): Promise<void> {
@@ -36,7 +37,10 @@ export function createProgressTracker({ signal, onProgress }: TaskOptions): Prog
     },
     addCompletedBytes(byteCount) {
       completedBytes += byteCount;
-      onProgress(completedBytes < totalBytes ? completedBytes / totalBytes : 1);
+      const percent =
+        completedBytes < totalBytes ? Math.floor((100 * completedBytes) / totalBytes) : 100;
+      if (percent !== reportedPercent) onProgress(percent);
+      reportedPercent = percent;
       return yieldControl();
     },
     yieldControl,

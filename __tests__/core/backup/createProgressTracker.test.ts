@@ -21,3 +21,13 @@ it.each([
 
   expect(jest.getTimerCount()).toBe(expectedTimerCount);
 });
+
+it('reports each whole percentage once', () => {
+  const onProgress = jest.fn();
+  const tracker = createProgressTracker({ signal: new AbortController().signal, onProgress });
+  tracker.setTotalBytes(1000);
+
+  for (const byteCount of [4, 4, 4, 4, 4]) tracker.addCompletedBytes(byteCount);
+
+  expect(onProgress.mock.calls).toEqual([[0], [1], [2]]);
+});

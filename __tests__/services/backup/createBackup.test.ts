@@ -100,19 +100,19 @@ it('keeps an earlier archive, which the receiving app can still be reading', asy
   ]);
 });
 
-it('reports progress that rises to 1', async () => {
-  const fractions = [];
-  await createBackup({ onProgress: (fraction) => fractions.push(fraction) });
+it('reports progress that rises to 100%', async () => {
+  const percents = [];
+  await createBackup({ onProgress: (percent) => percents.push(percent) });
 
-  expect([...new Set(fractions.map((fraction) => Math.round(fraction * 4) / 4))]).toEqual([
-    0, 0.25, 0.5, 0.75, 1,
+  expect([...new Set(percents.map((percent) => Math.round(percent / 25) * 25))]).toEqual([
+    0, 25, 50, 75, 100,
   ]);
 });
 
 it('deletes the partial archive when it is aborted', async () => {
   const initialState = getDiaryState(device);
   const controller = new AbortController();
-  const onProgress = (fraction) => fraction > 0.5 && controller.abort();
+  const onProgress = (percent) => percent > 50 && controller.abort();
 
   await expect(createBackup({ signal: controller.signal, onProgress })).rejects.toThrow('aborted');
   expect(getDiaryState(device)).toEqual(initialState);

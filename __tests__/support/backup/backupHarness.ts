@@ -22,7 +22,7 @@ export const BACKUP_SETTINGS: Settings = {
 
 export const TASK_OPTIONS = {
   signal: new AbortController().signal,
-  onProgress: (_fraction: number) => {},
+  onProgress: (_percent: number) => {},
 };
 
 export async function readFileBytes({ fileStore }: TestDevice, uri: string) {

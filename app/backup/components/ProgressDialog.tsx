@@ -21,8 +21,7 @@ interface ProgressDialogProps {
 export function ProgressDialog({ title, progress, onCancel }: ProgressDialogProps): ReactElement {
   const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
-  const { fraction, isCancelling } = progress;
-  const percent = fraction === null ? undefined : Math.floor(fraction * 100);
+  const { percent, isCancelling } = progress;
 
   if (isConfirming && !isCancelling) {
     return (
@@ -43,14 +42,14 @@ export function ProgressDialog({ title, progress, onCancel }: ProgressDialogProp
         <View>
           <ProgressBar
             aria-label={title}
-            aria-valuenow={percent}
-            indeterminate={fraction === null}
-            progress={fraction ?? 0}
+            aria-valuenow={percent ?? undefined}
+            indeterminate={percent === null}
+            progress={(percent ?? 0) / 100}
             style={styles.bar}
           />
         </View>
         <Typography isBold>
-          {percent === undefined ? t('backup.preparing') : t('backup.percent', { percent })}
+          {percent === null ? t('backup.preparing') : t('backup.percent', { percent })}
         </Typography>
       </View>
       <Typography color="onSurfaceVariant">{t('backup.keepOpen')}</Typography>

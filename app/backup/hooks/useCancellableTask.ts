@@ -4,7 +4,7 @@ import type { TaskOptions } from '@/core/backup/createProgressTracker';
 
 export interface TaskProgress {
   /** Null until the amount of work is known. */
-  fraction: number | null;
+  percent: number | null;
   isCancelling: boolean;
 }
 
@@ -40,12 +40,12 @@ export function useCancellableTask<Result>(): CancellableTask<Result> {
     if (controllerRef.current) return;
     controllerRef.current = new AbortController();
     const { signal } = controllerRef.current;
-    setState({ status: 'running', fraction: null, isCancelling: false });
+    setState({ status: 'running', percent: null, isCancelling: false });
 
     try {
       const result = await operation({
         signal,
-        onProgress: (fraction) => updateProgress({ fraction }),
+        onProgress: (percent) => updateProgress({ percent }),
       });
       setState({ status: 'succeeded', result });
     } catch (error) {
