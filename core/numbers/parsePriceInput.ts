@@ -2,7 +2,7 @@ import type { Language } from '@/core/settings/settings';
 
 import { parseAmount } from './parseAmount';
 
-export type PriceInputResult =
+type PriceInputResult =
   { kind: 'price'; price: number } | { kind: 'invalid' } | { kind: 'currencyMismatch' };
 
 /** Parses a price in `currency`, an ISO 4217 code. Empty `text` is invalid. */
