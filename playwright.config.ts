@@ -24,7 +24,8 @@ export default defineConfig({
     { name: 'screenshots', testMatch: 'takeScreenshots.ts' },
   ],
   webServer: {
-    command: `npm run dev -- --port ${PORT}`,
+    // A production-mode bundle loads several times faster, and every test loads it.
+    command: `npm run dev -- --no-dev --minify --port ${PORT}`,
     port: PORT,
     reuseExistingServer: !process.env.CI,
     timeout: 120_000,
