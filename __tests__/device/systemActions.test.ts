@@ -1,4 +1,5 @@
 import { notificationAsync, selectionAsync } from 'expo-haptics';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { openSettings, openURL } from 'expo-linking';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
@@ -9,6 +10,10 @@ jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
   notificationAsync: jest.fn(async () => {}),
   selectionAsync: jest.fn(async () => {}),
+}));
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => {}),
+  deactivateKeepAwake: jest.fn(async () => {}),
 }));
 jest.mock('expo-linking', () => ({ openSettings: jest.fn(), openURL: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -55,4 +60,18 @@ it('triggers selection feedback', () => {
   systemActions.triggerHaptic('selection');
 
   expect(selectionAsync).toHaveBeenCalledTimes(1);
+});
+
+it('acquires a wake lock', () => {
+  systemActions.acquireWakeLock();
+
+  expect(activateKeepAwakeAsync).toHaveBeenCalledWith('long-running-task');
+});
+
+it('releases the wake lock with the same tag', () => {
+  const releaseWakeLock = systemActions.acquireWakeLock();
+
+  releaseWakeLock();
+
+  expect(deactivateKeepAwake).toHaveBeenCalledWith('long-running-task');
 });

@@ -93,6 +93,7 @@ export async function createTestDevice({
       shareText: async (_text: string) => {},
       shareZipFile: async (_uri: string) => {},
       triggerHaptic: (_kind: string) => {},
+      acquireWakeLock: () => () => {},
       hideSplashScreen: () => {},
     },
     deviceLocale: parseDeviceLocale(conditions.getValue().locale),

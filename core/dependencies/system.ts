@@ -27,5 +27,7 @@ export interface SystemActions {
   shareText: (text: string) => Promise<void>;
   shareZipFile: (uri: string) => Promise<void>;
   triggerHaptic: (kind: 'success' | 'selection') => void;
+  /** Keeps the screen on until the returned function is called. */
+  acquireWakeLock: () => () => void;
   hideSplashScreen: () => void;
 }

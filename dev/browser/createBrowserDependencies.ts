@@ -45,6 +45,7 @@ export async function createBrowserDependencies(
       shareText: (text) => showAlert(`On a phone this shares:\n\n${text}`),
       shareZipFile,
       triggerHaptic: () => {},
+      acquireWakeLock: () => () => {},
       hideSplashScreen: () => {},
     },
   };

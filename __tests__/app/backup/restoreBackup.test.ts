@@ -104,6 +104,20 @@ it('leaves the diary and the disk unchanged when the restore is cancelled', asyn
   expect(getDiaryState(device)).toEqual(initialState);
 });
 
+it('holds a wake lock until the restore ends', async () => {
+  const device = await openSettings();
+  await pickArchive(device);
+  const releaseWakeLock = jest.fn();
+  device.systemActions.acquireWakeLock = () => releaseWakeLock;
+  const resumeRestore = suspendCall(device.fileStore, 'importFile', 2);
+  await pressButton('Restore');
+  expect(releaseWakeLock).not.toHaveBeenCalled();
+
+  await simulateEvent(resumeRestore);
+
+  expect(releaseWakeLock).toHaveBeenCalledTimes(1);
+});
+
 it.each([
   [/is not a Land Plot Diary backup/, () => new Uint8Array(100)],
   [/is incomplete/, () => ARCHIVE.slice(0, -100)],

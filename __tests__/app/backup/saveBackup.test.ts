@@ -94,6 +94,18 @@ it('says how much space to free', async () => {
   expect(screen.getByText(/Free about 15 MB and try again/)).toBeOnTheScreen();
 });
 
+it('holds a wake lock until the archive is written', async () => {
+  const releaseWakeLock = jest.fn();
+  device.systemActions.acquireWakeLock = () => releaseWakeLock;
+  const resumeBackup = suspendCall(device.fileStore, 'openReader', 2);
+  await pressButton(/^Save a backup/);
+  expect(releaseWakeLock).not.toHaveBeenCalled();
+
+  await simulateEvent(resumeBackup);
+
+  expect(releaseWakeLock).toHaveBeenCalledTimes(1);
+});
+
 describe('while it runs', () => {
   let resumeBackup;
 

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
@@ -8,6 +8,7 @@ import { ConfirmDialog } from '@/components/overlays/ConfirmDialog';
 import { Dialog } from '@/components/overlays/Dialog';
 import { Typography } from '@/components/Typography';
 import { RADIUS, SPACING } from '@/constants/layout';
+import { useDependencies } from '@/context/DependenciesContext';
 
 import type { TaskProgress } from '../hooks/useCancellableTask';
 
@@ -20,8 +21,12 @@ interface ProgressDialogProps {
 /** The back button and the backdrop ask first, because a stray tap would discard minutes of work. */
 export function ProgressDialog({ title, progress, onCancel }: ProgressDialogProps): ReactElement {
   const { t } = useTranslation();
+  const { systemActions } = useDependencies();
   const [isConfirming, setIsConfirming] = useState(false);
   const { percent, isCancelling } = progress;
+
+  // The system suspends the app when the screen locks.
+  useEffect(() => systemActions.acquireWakeLock(), [systemActions]);
 
   if (isConfirming && !isCancelling) {
     return (
