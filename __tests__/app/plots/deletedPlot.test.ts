@@ -1,0 +1,47 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { createPlanDevice, launchOnPlan, listStopNames } from '../../support/plans/planActions';
+import { renderApp } from '../../support/renderApp';
+import { getMapProps } from '../../support/TestMap';
+import { enterText, pressButton, simulateEvent } from '../../support/userActions';
+
+const PLOTS = [
+  { name: 'Orchard', lat: 19, lng: 98 },
+  { name: 'Hillside', lat: 19, lng: 99 },
+];
+
+async function openAndDeletePlot(buttonName: RegExp) {
+  for (const name of [buttonName, 'More actions', 'Delete plot', 'Delete']) await pressButton(name);
+}
+
+it('removes the stop from the open plan', async () => {
+  await launchOnPlan(await createPlanDevice());
+
+  await openAndDeletePlot(/^Stop 2, Near/);
+
+  expect(listStopNames()).toEqual(['Far', 'Middle']);
+});
+
+it('removes the card of the selected pin from the map', async () => {
+  await renderApp({ plots: PLOTS });
+  await simulateEvent(() => fireEvent.press(screen.getByLabelText('Map')));
+  const { markers, onMarkerPress } = getMapProps();
+  const marker = markers.find(({ accessibilityLabel }) => accessibilityLabel === 'Orchard');
+  await simulateEvent(() => onMarkerPress(marker.id));
+
+  await openAndDeletePlot(/^Orchard/);
+
+  expect(screen.queryByText('Orchard')).toBeNull();
+  expect(getMapProps().markers).toMatchObject([{ accessibilityLabel: 'Hillside' }]);
+});
+
+it('removes the duplicate warning from Paste link', async () => {
+  await renderApp({ plots: PLOTS });
+  await pressButton('Paste link');
+  await enterText('Link or message', '19.0001, 98.0001');
+
+  await openAndDeletePlot(/^Orchard/);
+
+  expect(screen.queryByText('Orchard')).toBeNull();
+  expect(screen.getByDisplayValue('19.0001, 98.0001')).toBeVisible();
+});
