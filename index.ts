@@ -25,6 +25,7 @@ import { photoSource } from '@/device/photoSource';
 import { readBuildConfig } from '@/device/readBuildConfig';
 import { createSettingsStore } from '@/device/settingsStore';
 import { systemActions } from '@/device/systemActions';
+import { useReloadAfterActivityRecreation } from '@/device/useReloadAfterActivityRecreation';
 
 // Installed apps keep their data under these names, so changing one hides the user's diary.
 const DATABASE_NAME = 'diary.db';
@@ -59,9 +60,10 @@ function createDependencies(): Dependencies {
   };
 }
 
-function ProductionApp(): ReactElement {
+function ProductionApp(): ReactElement | null {
   const [dependencies] = useState(createDependencies);
-  return createElement(DiaryApp, { dependencies });
+  const isReloading = useReloadAfterActivityRecreation();
+  return isReloading ? null : createElement(DiaryApp, { dependencies });
 }
 
 // `DiaryApp` hides the splash screen once the diary is open.
