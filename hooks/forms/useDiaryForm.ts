@@ -14,7 +14,10 @@ import { type ImagePicker, useImagePicker } from '../useImagePicker';
 import { type LeaveGuard, useLeaveGuard } from './useLeaveGuard';
 import { type StoredFormOptions, useStoredForm } from './useStoredForm';
 
-/** Writes the form through a service that also deletes the stored form, then leaves the screen. */
+/**
+ * Writes the form through a service that also deletes the stored form, then leaves the screen with
+ * `replace` or `popTo`. The leave guard ignores `goBack` during a save.
+ */
 type SaveOperation<Values> = (form: UnfinishedForm<Values>) => Promise<void>;
 
 interface DiaryFormOptions<Values> extends StoredFormOptions<Values> {

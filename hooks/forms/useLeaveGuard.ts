@@ -1,5 +1,5 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
 interface LeaveGuardOptions {
   hasChanges: boolean;
@@ -13,27 +13,33 @@ export interface LeaveGuard {
   closeDialog: () => void;
 }
 
-/** Asks before Close, a back gesture or Android's back button leaves a changed form. */
+/** Discards the form on Close or Android's back button, after asking if it has changes. */
 export function useLeaveGuard({ hasChanges, isClosed, onDiscard }: LeaveGuardOptions): LeaveGuard {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
-  usePreventRemove(hasChanges, ({ data }) => {
-    if (isClosed()) navigation.dispatch(data.action);
-    else setBlockedAction(data.action);
-  });
+  function discardAndLeave(action: NavigationAction): void {
+    onDiscard();
+    navigation.dispatch(action);
+  }
 
   // Not an unmount cleanup: Android also unmounts the screen when it recreates the activity.
-  useEffect(() => {
-    if (!hasChanges) return navigation.addListener('beforeRemove', onDiscard);
-  }, [hasChanges, navigation, onDiscard]);
+  usePreventRemove(true, ({ data: { action } }) => {
+    if (isClosed()) {
+      // A running save navigates when it ends, which after a GO_BACK would remove another screen.
+      if (action.type !== 'GO_BACK') navigation.dispatch(action);
+    } else if (hasChanges) {
+      setBlockedAction(action);
+    } else {
+      discardAndLeave(action);
+    }
+  });
 
   return {
     isAsking: blockedAction !== null,
     closeDialog: () => setBlockedAction(null),
     confirmLeave() {
-      onDiscard();
-      if (blockedAction) navigation.dispatch(blockedAction);
+      if (blockedAction) discardAndLeave(blockedAction);
     },
   };
 }

@@ -3,11 +3,12 @@ import type { ZodType } from 'zod';
 
 import { useDependencies } from '@/context/DependenciesContext';
 import { useServices } from '@/context/ServicesContext';
+import { restoreFormValues } from '@/core/forms/restoreFormValues';
 import type { FormTarget, UnfinishedForm } from '@/core/forms/unfinishedForm';
 
 export interface StoredFormOptions<Values> {
   target: FormTarget;
-  /** Validates restored values, which an earlier version of the app can have written. */
+  /** Validates the values of `restoredForm`. */
   schema: ZodType<Values>;
   initialValues: Values;
   restoredForm?: UnfinishedForm;
@@ -34,8 +35,8 @@ export function useStoredForm<Values extends object>(
   const [form, setForm] = useState((): UnfinishedForm<Values> => {
     if (!restoredForm)
       return { id: generateId(), target, values: initialValues, images: [], removedImageIds: [] };
-    const { data: values } = schema.safeParse({ ...initialValues, ...restoredForm.values });
-    return { ...restoredForm, values: values ?? initialValues };
+    const values = restoreFormValues(schema, initialValues, restoredForm.values);
+    return { ...restoredForm, values };
   });
   const latestFormRef = useRef(form);
   const isClosedRef = useRef(false);

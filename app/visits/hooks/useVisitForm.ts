@@ -57,7 +57,7 @@ export function useVisitForm(
         if (visit)
           await visitService.saveVisitEdit({ ...newVisit, visitId: visit.id, removedPhotoIds });
         else await visitService.addVisit(newVisit);
-        navigation.goBack();
+        navigation.popTo('PlotDetail', { plotId });
       },
     );
   }
@@ -65,7 +65,7 @@ export function useVisitForm(
   const deleteAction = useAction(async (visitId: string) => {
     await visitService.deleteVisit(visitId);
     form.discardForm();
-    navigation.goBack();
+    navigation.popTo('PlotDetail', { plotId });
   });
 
   return { form, saveVisit, deleteVisit: deleteAction.run };

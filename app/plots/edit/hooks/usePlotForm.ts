@@ -53,7 +53,7 @@ export function usePlotForm(plot: Plot, restoredForm: UnfinishedForm | undefined
         addedDeedScans: images,
         removedDeedScanIds: removedImageIds,
       });
-      navigation.goBack();
+      navigation.popTo('PlotDetail', { plotId: plot.id });
     });
   }
 
