@@ -1,6 +1,7 @@
 import type { LocationFix } from '@/core/dependencies/locationService';
 import type { ImportedImage } from '@/core/images/image';
-import { createPlot, type PlotLocation } from '@/core/plots/plot';
+import { isMoreAccurate } from '@/core/location/fixRules';
+import { createPlot, getPlotLocation, type PlotLocation } from '@/core/plots/plot';
 import * as formRepository from '@/database/formRepository';
 import * as plotRepository from '@/database/plotRepository';
 
@@ -21,7 +22,7 @@ interface Capture {
 export interface CaptureService {
   /** Returns the ID of the plot. */
   saveCapture: (capture: Capture) => Promise<string>;
-  /** Stores a fix that arrived after Save, unless the user has set the pin since. */
+  /** Stores a more accurate fix that arrived after Save, unless the user has set the pin since. */
   attachLateFix: (plotId: string, fix: LocationFix) => Promise<void>;
 }
 
@@ -48,7 +49,8 @@ export function createCaptureService({ database, generateId }: ServiceContext): 
             id: plotId,
             status: 'active',
             currency,
-            createdAt,
+            // An untitled plot shows this date, and a restored capture can be saved days later.
+            createdAt: new Date(visitedAt).toISOString(),
             ...location,
           });
           await plotRepository.insertPlot(sql, plot);
@@ -60,8 +62,10 @@ export function createCaptureService({ database, generateId }: ServiceContext): 
     attachLateFix: (plotId, { lat, lng, accuracyM }) =>
       database.runTransaction(async (sql) => {
         const plot = await plotRepository.findPlot(sql, plotId);
-        const hasManualPin = plot !== null && plot.lat !== null && plot.accuracyM === null;
-        if (!hasManualPin) await plotRepository.updatePlot(sql, plotId, { lat, lng, accuracyM });
+        const storedLocation = plot && getPlotLocation(plot);
+        const hasManualPin = storedLocation?.accuracyM === null;
+        if (hasManualPin || !isMoreAccurate({ accuracyM }, storedLocation)) return;
+        await plotRepository.updatePlot(sql, plotId, { lat, lng, accuracyM });
       }),
   };
 }

@@ -22,6 +22,14 @@ it('creates an active plot and a first visit without rating or weather', async (
   });
 });
 
+it('dates the plot by its capture, not by Save', async () => {
+  const { device, captureService } = await createTestServices();
+
+  await captureService.saveCapture(CAPTURE);
+
+  expect(device.listRows('plots')).toMatchObject([{ createdAt: '2027-01-05T23:30:00.000Z' }]);
+});
+
 it.each([
   ['draft', 'active'],
   ['archived', 'archived'],
@@ -50,6 +58,15 @@ it('replaces a rough late fix with a better one', async () => {
   await captureService.attachLateFix('plot-1', LATE_FIX);
 
   expect(device.listRows('plots')).toMatchObject([{ lat: 19, accuracyM: 8 }]);
+});
+
+it('keeps the saved fix when a late one is less accurate', async () => {
+  const { device, captureService } = await createTestServices();
+  const plotId = await captureService.saveCapture(CAPTURE);
+
+  await captureService.attachLateFix(plotId, LATE_FIX);
+
+  expect(device.listRows('plots')).toMatchObject([{ lat: 18.9, accuracyM: 6 }]);
 });
 
 it('never replaces a manual pin with a late fix', async () => {

@@ -2,15 +2,13 @@ import type { LocationFix } from '@/core/dependencies/locationService';
 import type { Unsubscribe } from '@/core/dependencies/observable';
 import type { ServiceDependencies } from '@/core/dependencies/serviceDependencies';
 
-import { isFreshFix, isMoreAccurate, LOCATION_TIMEOUT_MS } from './fixRules';
-
-/** After this long in the background, the user can be at another plot. */
-const MAX_BACKGROUND_MS = 5 * 60_000;
+import { isFreshFix, isMoreAccurate, LOCATION_TIMEOUT_MS, MAX_BACKGROUND_MS } from './fixRules';
+import { subscribeToResume } from './subscribeToResume';
 
 interface BestFixListeners {
   onBetterFix: (fix: LocationFix) => void;
-  /** The provider failed, or the app was in the background for too long. */
-  onInterrupt: () => void;
+  /** The timeout expired, the provider failed, or the app was in the background for too long. */
+  onEnd: () => void;
 }
 
 /**
@@ -20,42 +18,38 @@ interface BestFixListeners {
  */
 export function watchBestFix(
   { locationService, isForeground }: Pick<ServiceDependencies, 'locationService' | 'isForeground'>,
-  { onBetterFix, onInterrupt }: BestFixListeners,
+  { onBetterFix, onEnd }: BestFixListeners,
 ): Unsubscribe {
   const startedAtMs = Date.now();
   let deadlineMs = startedAtMs + LOCATION_TIMEOUT_MS;
-  let backgroundStartMs = startedAtMs;
   let bestFix: LocationFix | null = null;
 
   function handleFix(fix: LocationFix): void {
     if (!isForeground.getValue()) return;
     if (bestFix !== null && Date.now() > deadlineMs) {
-      stopWatching();
+      endWatch();
     } else if (isFreshFix(fix, startedAtMs) && isMoreAccurate(fix, bestFix)) {
       bestFix = fix;
       onBetterFix(fix);
     }
   }
 
-  function handleForegroundChange(): void {
-    if (!isForeground.getValue()) {
-      backgroundStartMs = Date.now();
-      return;
-    }
-    const backgroundDurationMs = Date.now() - backgroundStartMs;
-    deadlineMs += backgroundDurationMs;
-    if (backgroundDurationMs > MAX_BACKGROUND_MS) {
-      stopWatching();
-      onInterrupt();
-    }
+  function handleResume(backgroundDurationMs: number): void {
+    if (backgroundDurationMs > MAX_BACKGROUND_MS) endWatch();
+    else deadlineMs += backgroundDurationMs;
   }
 
-  function stopWatching(): void {
+  function removeListeners(): void {
     unsubscribeFromFixes();
-    unsubscribeFromForeground();
+    unsubscribeFromResume();
   }
 
-  const unsubscribeFromFixes = locationService.watchFixes(handleFix, onInterrupt);
-  const unsubscribeFromForeground = isForeground.subscribe(handleForegroundChange);
-  return stopWatching;
+  function endWatch(): void {
+    removeListeners();
+    onEnd();
+  }
+
+  const unsubscribeFromFixes = locationService.watchFixes(handleFix, endWatch);
+  const unsubscribeFromResume = subscribeToResume(isForeground, handleResume);
+  return removeListeners;
 }

@@ -1,9 +1,17 @@
 import { screen } from '@testing-library/react-native';
 
+import { advanceClock } from '../../support/createFixSource';
 import { renderApp, restartApp } from '../../support/renderApp';
 import { advanceTime, pressButton, pressControl, simulateEvent } from '../../support/userActions';
 
 const NEARBY_PLOT = { name: 'Orchard', lat: 18.8875, lng: 98.95645 };
+
+async function changeLocationInBackground(device, location, backgroundDurationMs = 0) {
+  await simulateEvent(() => device.isForeground.setValue(false));
+  device.setConditions({ location });
+  advanceClock(backgroundDurationMs);
+  await simulateEvent(() => device.isForeground.setValue(true));
+}
 
 it('saves without waiting for a fix, and offers the pin picker', async () => {
   await renderApp({ location: 'slow' });
@@ -71,11 +79,49 @@ it('finds the location after access is granted in the system settings', async ()
   const device = await renderApp({ location: 'denied' });
   await pressButton('Quick capture');
 
-  await simulateEvent(() => device.isForeground.setValue(false));
-  device.setConditions({ location: 'normal' });
-  await simulateEvent(() => device.isForeground.setValue(true));
+  await changeLocationInBackground(device, 'normal');
 
   expect(screen.getByText('Location found')).toBeVisible();
+});
+
+it('takes no fix when access is granted after an hour in the background', async () => {
+  const device = await renderApp({ location: 'denied' });
+  await pressButton('Quick capture');
+
+  await changeLocationInBackground(device, 'normal', 60 * 60_000);
+  await pressButton('Save');
+
+  expect(device.listRows('plots')).toMatchObject([{ lat: null }]);
+});
+
+it('keeps a precise fix when access becomes approximate', async () => {
+  const device = await renderApp();
+  await pressButton('Quick capture');
+
+  await changeLocationInBackground(device, 'approximate');
+
+  expect(screen.getByText('18.88712, 98.95645 · ±6 m')).toBeVisible();
+});
+
+it('refines an approximate fix with one that arrives shortly after Save', async () => {
+  const device = await renderApp({ location: 'slow' });
+  await pressButton('Quick capture');
+  await simulateEvent(() => device.locationService.emitFix({ accuracyM: 900 }));
+  await pressButton('Save');
+
+  await simulateEvent(() => device.locationService.emitFix({ accuracyM: 12 }));
+
+  expect(device.listRows('plots')).toMatchObject([{ accuracyM: 12 }]);
+});
+
+it('does not move a plot that was saved with a precise fix', async () => {
+  const device = await renderApp();
+  await pressButton('Quick capture');
+  await pressButton('Save');
+
+  await simulateEvent(() => device.locationService.emitFix({ lat: 19, accuracyM: 3 }));
+
+  expect(device.listRows('plots')).toMatchObject([{ lat: 18.88712 }]);
 });
 
 it('marks an approximate fix as rough', async () => {

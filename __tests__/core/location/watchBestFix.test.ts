@@ -7,8 +7,8 @@ jest.useFakeTimers();
 function startWatch() {
   const source = createFixSource();
   const accuracies: (number | null)[] = [];
-  const onInterrupt = jest.fn();
-  watchBestFix(source, { onBetterFix: (fix) => accuracies.push(fix.accuracyM), onInterrupt });
+  const onEnd = jest.fn();
+  watchBestFix(source, { onBetterFix: (fix) => accuracies.push(fix.accuracyM), onEnd });
 
   function suspendApp(durationMs: number) {
     source.isForeground.setValue(false);
@@ -16,7 +16,7 @@ function startWatch() {
     source.isForeground.setValue(true);
   }
 
-  return { emitFix: source.locationService.emitFix, suspendApp, accuracies, onInterrupt };
+  return { emitFix: source.locationService.emitFix, suspendApp, accuracies, onEnd };
 }
 
 it('reports only the fixes that are more accurate than every earlier one', () => {
@@ -66,11 +66,11 @@ it('does not count the time behind the camera', () => {
 });
 
 it('takes no fix after a long time in the background', () => {
-  const { emitFix, suspendApp, accuracies, onInterrupt } = startWatch();
+  const { emitFix, suspendApp, accuracies, onEnd } = startWatch();
 
   suspendApp(30 * 60_000);
   emitFix();
 
   expect(accuracies).toEqual([]);
-  expect(onInterrupt).toHaveBeenCalledTimes(1);
+  expect(onEnd).toHaveBeenCalledTimes(1);
 });

@@ -6,10 +6,8 @@ import {
   type LocationRowProps,
 } from '@/components/location/EditableLocationCard';
 import type { Coordinates } from '@/core/geo/coordinates';
+import { isApproximateFix } from '@/core/location/fixRules';
 import { getPinLocation, type PlotLocation } from '@/core/plots/plot';
-
-/** A less accurate fix can be on a neighbouring plot. */
-const MAX_PRECISE_ACCURACY_M = 100;
 
 interface CaptureLocationCardProps {
   fix: PlotLocation | null;
@@ -28,7 +26,7 @@ export function CaptureLocationCard({
 
   function getRowProps(): LocationRowProps {
     if (pin) return {};
-    if (fix && (fix.accuracyM ?? 0) > MAX_PRECISE_ACCURACY_M) {
+    if (fix && isApproximateFix(fix)) {
       return {
         icon: 'crosshairs-question',
         iconColor: 'warning',

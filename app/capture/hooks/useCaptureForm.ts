@@ -5,8 +5,10 @@ import { useStackNavigation } from '@/app/navigation/routes';
 import { useServices } from '@/context/ServicesContext';
 import { useSettings } from '@/context/SettingsContext';
 import { getLocalDateTime } from '@/core/calendar/localDate';
+import type { LocationFix } from '@/core/dependencies/locationService';
 import type { UnfinishedForm } from '@/core/forms/unfinishedForm';
 import { coordinatesSchema } from '@/core/geo/coordinates';
+import { isApproximateFix, isMoreAccurate } from '@/core/location/fixRules';
 import { getPinLocation, plotLocationSchema } from '@/core/plots/plot';
 import type { NearbyPlot } from '@/core/plots/plotDistance';
 import { visitSchema } from '@/core/visits/visit';
@@ -53,11 +55,16 @@ export function useCaptureForm(restoredForm: UnfinishedForm | undefined): Captur
   const existingPlotId = acceptedPlotId === nearbyPlot?.plot.id ? acceptedPlotId : null;
   const startLateFixWatch = useLateFixWatch();
 
+  function handleFix({ lat, lng, accuracyM }: LocationFix): void {
+    // A restarted watch does not know the fixes of the previous one.
+    if (isMoreAccurate({ accuracyM }, fix)) form.setValues({ fix: { lat, lng, accuracyM } });
+  }
+
   // A restored capture takes no fix, because the user can be at another plot by now.
-  const isWatchingLocation = useCaptureFix(
-    !form.isRestored && pin === null,
-    ({ lat, lng, accuracyM }) => form.setValues({ fix: { lat, lng, accuracyM } }),
-  );
+  const isWatchingLocation = useCaptureFix(!form.isRestored && pin === null, handleFix);
+  // On Android the GPS is off behind the camera, so Save often precedes the first precise fix.
+  const needsLateFix =
+    isWatchingLocation && existingPlotId === null && (fix === null || isApproximateFix(fix));
 
   const openCamera = useEffectEvent(() => {
     if (navigation.isFocused()) form.imagePicker.pickImages('camera');
@@ -79,7 +86,7 @@ export function useCaptureForm(restoredForm: UnfinishedForm | undefined): Captur
         rating: values.rating,
         photos: images,
       });
-      if (location === null && isWatchingLocation) startLateFixWatch(plotId, savedAtMs);
+      if (needsLateFix) startLateFixWatch(plotId, savedAtMs);
       navigation.replace('PlotDetail', { plotId });
     });
   }

@@ -5,7 +5,7 @@ import { useServices } from '@/context/ServicesContext';
 import type { LocationFix } from '@/core/dependencies/locationService';
 import { watchLateFixes } from '@/core/location/watchLateFixes';
 
-/** Returns the function that locates a plot saved without a fix. The watch outlives the screen. */
+/** Returns the function that locates a plot saved without a precise fix, after the screen closes. */
 export function useLateFixWatch(): (plotId: string, savedAtMs: number) => void {
   const { locationService } = useDependencies();
   const { captureService } = useServices();
