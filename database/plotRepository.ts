@@ -73,10 +73,11 @@ export function listPlotSummaries(sql: SqlConnection): Promise<PlotSummary[]> {
   );
 }
 
+/** A phone number is listed without its spaces, so that it matches however the query groups it. */
 export function listSearchDocuments(sql: SqlConnection): Promise<SearchDocument[]> {
   return sql.selectRows(`
     SELECT id AS plotId, concat_ws(
-      ' ', name, placeLabel, notes, soilNote, contactName, contactPhone,
+      ' ', name, placeLabel, notes, soilNote, contactName, replace(contactPhone, ' ', ''),
       (SELECT group_concat(thoughts, ' ') FROM visits WHERE visits.plotId = plots.id)
     ) AS text
     FROM plots`);

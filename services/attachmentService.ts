@@ -52,7 +52,8 @@ export function createAttachmentService(context: ServiceContext): AttachmentServ
         await attachImages(sql, request, images);
       });
     } catch (error) {
-      await fileStore.deleteFiles(images.map((image) => image.filePath));
+      // A failed deletion leaves orphans for the next launch, and must not replace `error`.
+      await fileStore.deleteFiles(images.map((image) => image.filePath)).catch(() => {});
       throw error;
     }
   }
@@ -72,8 +73,7 @@ export function createAttachmentService(context: ServiceContext): AttachmentServ
     async recoverPendingImages() {
       const request = await database.runQuery(imageRequestRepository.findImageRequest);
       if (!request) return { images: [], error: null };
-      // After process death the picker can reject, which equals having no result.
-      const pickedImages = await photoSource.getPendingImages().catch(() => []);
+      const pickedImages = await photoSource.getPendingImages();
       const result = await importImages(context, pickedImages, request.kind);
       await completeRequest(request, result.images);
       return result;

@@ -84,6 +84,16 @@ it('recognises a disk that fills up during the write, whatever the error says', 
   expect(error).toBeInstanceOf(StorageFullError);
 });
 
+it('reports a full database even when the imported file cannot be deleted', async () => {
+  const { device, attachmentService } = await createTestServices({ plots: [{}] });
+  device.fileStore.deleteCacheFile = async () => device.setConditions({ storage: 'full' });
+  jest.spyOn(device.fileStore, 'deleteFiles').mockRejectedValue(new Error('I/O error'));
+
+  await expect(attachmentService.addImages('camera', PHOTO_REQUEST)).rejects.toThrow(
+    StorageFullError,
+  );
+});
+
 it('does not ask for a pending image when no picker was open', async () => {
   const { device, attachmentService } = await createTestServices({ plots: [{}] });
   await attachmentService.addImages('camera', PHOTO_REQUEST);

@@ -55,6 +55,12 @@ it.each([
   expect(await plotService.loadSearchIndex()).toEqual(new Map([['plot-1', 'teak']]));
 });
 
+it('indexes a phone number without its spaces', async () => {
+  const { plotService } = await createTestServices({ plots: [{ contactPhone: '081 000 0000' }] });
+
+  expect(await plotService.loadSearchIndex()).toEqual(new Map([['plot-1', '0810000000']]));
+});
+
 it('stores text that looks like SQL unchanged', async () => {
   const { plotService } = await createTestServices({ plots: [{}] });
   const name = `Uncle's "plot"; DROP TABLE plots; -- ? 100%`;
