@@ -1,7 +1,8 @@
+import { buildSeed } from '@/dev/seeds/buildSeed';
+
 import { describeFaults } from './support/describeFaults';
 import { openFormWithImage } from './support/formActions';
 
-import { buildSeed } from '@/dev/seeds/buildSeed';
 
 const VISIT_ID = 'plot-1-visit-1';
 

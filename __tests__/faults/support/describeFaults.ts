@@ -1,3 +1,4 @@
+/* eslint-disable jest/no-export -- Importing this module defines no test; only calling it does. */
 import { runScenario, type Scenario } from './runScenario';
 
 const FAULT_KINDS = {
