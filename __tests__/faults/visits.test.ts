@@ -3,7 +3,6 @@ import { buildSeed } from '@/dev/seeds/buildSeed';
 import { describeFaults } from './support/describeFaults';
 import { openFormWithImage } from './support/formActions';
 
-
 const VISIT_ID = 'plot-1-visit-1';
 
 function openVisitEdit(context, visitId: string | null) {

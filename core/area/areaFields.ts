@@ -49,9 +49,10 @@ function parseAreaWithUnits(text: string, language: Language): number | null {
 function parseAreaField(text: string, unit: AreaUnit, language: Language): number | AreaError {
   if (text.trim() === '') return 0;
   const value = parseNumberInput(text, language);
-  if (value === null) return parseAreaWithUnits(text, language) ?? 'notNumber';
-  if (INTEGER_UNITS.includes(unit) && !Number.isInteger(value)) return 'notInteger';
-  const areaSqM = value * SQ_M_PER_UNIT[unit];
+  const isFraction = value !== null && !Number.isInteger(value);
+  if (isFraction && INTEGER_UNITS.includes(unit)) return 'notInteger';
+  const areaSqM = value === null ? parseAreaWithUnits(text, language) : value * SQ_M_PER_UNIT[unit];
+  if (areaSqM === null) return 'notNumber';
   return areaSqM > MAX_AREA_SQ_M ? 'tooLarge' : areaSqM;
 }
 

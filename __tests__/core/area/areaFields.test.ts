@@ -49,6 +49,10 @@ describe('parseAreaFields', () => {
       ['99999999999', '', ''],
       ['tooLarge', null, null],
     ],
+    [
+      ['99999999999 ไร่', '', ''],
+      ['tooLarge', null, null],
+    ],
   ])('refuses the Thai fields %j with %j', (texts, expectedErrors) => {
     expect(parseAreaFields(texts, THAI)).toEqual({ errors: expectedErrors, area: null });
   });
