@@ -37,6 +37,7 @@ it('deletes the file of a photo that is removed before Save', async () => {
   await pressButton('Quick capture');
 
   await pressButton('Remove photo 1');
+  await pressButton('Delete');
 
   expect(device.listFilePaths()).toEqual([]);
 });

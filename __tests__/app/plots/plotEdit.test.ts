@@ -114,6 +114,7 @@ it('does not move a plot that is edited somewhere else', async () => {
 it('keeps a removed deed page when the form is discarded', async () => {
   const device = await openEditor({ deedScans: ['deedPage1'] });
   await pressButton('Remove page 1');
+  await pressButton('Delete');
 
   await pressButton('Close');
   await pressButton('Discard');

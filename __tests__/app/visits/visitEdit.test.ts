@@ -72,6 +72,7 @@ it('deletes the file of a removed photo on Save', async () => {
   const device = await openVisit();
 
   await pressButton('Remove photo 1');
+  await pressButton('Delete');
   await pressButton('Save');
 
   expect(device.listFilePaths()).toEqual([]);
