@@ -160,6 +160,47 @@ describe('a stored route', () => {
     expect((await loadPlan()).roadRoute).toBeNull();
   });
 
+  it('is erased with a deleted plot, whose coordinates it holds', async () => {
+    const { plotService, device } = await createRoutedContext();
+
+    await plotService.deletePlot('far');
+
+    expect(device.listRows('plans')).toMatchObject([
+      { routeKey: null, routeGeometry: null, originLat: null, totalDistanceM: null },
+    ]);
+    expect(device.listRows('planStops')).toMatchObject([
+      { legDistanceM: null },
+      { legDistanceM: null },
+    ]);
+  });
+
+  it('is erased with a removed stop, whose plot can be deleted later', async () => {
+    const { planService, device } = await createRoutedContext();
+
+    await planService.removeStop('plan-1', 'far');
+
+    expect(device.listRows('plans')).toMatchObject([{ routeKey: null, routeGeometry: null }]);
+  });
+
+  it('stays after another routed plan with the same stops is deleted', async () => {
+    const { planService, planRouteService, loadPlan } = await createRoutedContext();
+    const planId = await planService.addPlan({ name: 'Plan B', plannedFor: null }, ['far', 'near']);
+    await planRouteService.refreshRoute((await planService.getPlanDetail(planId))!, null);
+
+    await planService.deletePlan(planId);
+
+    expect((await loadPlan()).roadRoute?.legs).toHaveLength(3);
+  });
+
+  it('stays after a stop without a location is removed', async () => {
+    const { planService, loadPlan } = await createRoutedContext();
+    await planService.addStops('plan-1', ['unlocated']);
+
+    await planService.removeStop('plan-1', 'unlocated');
+
+    expect((await loadPlan()).roadRoute?.legs).toHaveLength(3);
+  });
+
   it('stays after a stop without a location is added', async () => {
     const { planService, loadPlan } = await createRoutedContext();
 

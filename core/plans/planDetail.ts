@@ -50,7 +50,7 @@ export function createPlanDetail(plan: Plan, storedStops: StoredStop[]): PlanDet
   const routeKey = getRouteKey(locatedStops.map((stop) => stop.plot));
   const origin = getCoordinates({ lat: plan.originLat, lng: plan.originLng });
   const route = { origin, legs, geometry: plan.routeGeometry };
-  // A stop that was removed and added again restores the key, but not its leg.
+  // A restored backup can have a matching key and a stop without a leg.
   const isCurrent = plan.routeKey === routeKey && legs.length === locatedStops.length;
   const roadRoute = isCurrent && !isEstimate(route) ? route : null;
 

@@ -25,4 +25,17 @@ export const CREATE_PLANS = `
     UNIQUE (planId, plotId)
   ) STRICT;
   CREATE INDEX planStopsByPlot ON planStops (plotId);
+
+  -- A route holds the coordinates of its stops, which must not remain after a plot is deleted.
+  CREATE TRIGGER eraseRouteOfDeletedStop AFTER DELETE ON planStops
+  WHEN OLD.legKind IS NOT NULL
+  BEGIN
+    UPDATE plans
+    SET originLat = NULL, originLng = NULL, totalDurationS = NULL, totalDistanceM = NULL,
+      routeKey = NULL, routedAt = NULL, routeGeometry = NULL
+    WHERE id = OLD.planId;
+    UPDATE planStops
+    SET legKind = NULL, legDurationS = NULL, legDistanceM = NULL, snapDistanceM = NULL
+    WHERE planId = OLD.planId;
+  END;
 `;
