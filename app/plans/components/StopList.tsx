@@ -1,10 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import DraggableFlatList, {
   type DragEndParams,
   type RenderItemParams,
 } from 'react-native-draggable-flatlist';
 import type { NativeViewGestureHandlerProps } from 'react-native-gesture-handler';
+import type { SharedValue } from 'react-native-reanimated';
 
 import { SPACING } from '@/constants/layout';
 import { useDependencies } from '@/context/DependenciesContext';
@@ -17,6 +18,12 @@ import { StopRow } from './StopRow';
 
 /** Above the platforms' scroll slop, or the list's pan gesture would block scrolling. */
 const DRAG_ACTIVATION_DISTANCE = 12;
+
+/** The list ends an unmoved drag when `isTouchActiveNative` turns false at a translation of 0. */
+interface DragValues {
+  isTouchActiveNative: SharedValue<boolean>;
+  touchTranslate: SharedValue<number>;
+}
 
 interface StopListProps {
   plan: PlanDetail;
@@ -42,12 +49,25 @@ export function StopList({
   const { systemActions } = useDependencies();
   const { locatedStops, unlocatedStops } = plan;
   const rowCount = countStops(plan);
+  const dragValuesRef = useRef<DragValues>(null);
   // The list is Gesture Handler's FlatList, whose scroll gesture would cancel a fast drag.
   const scrollGestureProps: Pick<NativeViewGestureHandlerProps, 'enabled'> = {
     enabled: !isDragging,
   };
 
+  function handleDragValuesInit(dragValues: DragValues): void {
+    dragValuesRef.current = dragValues;
+  }
+
+  function handleScrollBeginDrag(): void {
+    // A flick on a handle can scroll before the drag disables scrolling. That cancels the list's
+    // pan gesture, which then never reports the end of the touch.
+    dragValuesRef.current?.isTouchActiveNative.set(false);
+  }
+
   function handleDragBegin(): void {
+    // The list keeps the translation of an earlier pan, even of one that dragged no row.
+    dragValuesRef.current?.touchTranslate.set(0);
     systemActions.triggerHaptic('selection');
     onDraggingChange(true);
   }
@@ -90,6 +110,8 @@ export function StopList({
       }
       initialNumToRender={MAX_STOP_COUNT}
       activationDistance={DRAG_ACTIVATION_DISTANCE}
+      onAnimValInit={handleDragValuesInit}
+      onScrollBeginDrag={handleScrollBeginDrag}
       onDragBegin={handleDragBegin}
       onPlaceholderIndexChange={() => systemActions.triggerHaptic('selection')}
       onDragEnd={handleDragEnd}
