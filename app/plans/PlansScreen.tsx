@@ -13,7 +13,7 @@ import { useDisclosure } from '@/hooks/useDisclosure';
 
 import { NewPlanDialog } from './components/NewPlanDialog';
 import { PlanList } from './components/PlanList';
-import { usePlans } from './hooks/usePlans';
+import { usePlanList } from './hooks/usePlanList';
 import { useToday } from './hooks/useToday';
 
 const PLACEHOLDER_HEIGHTS = [142, 142, 142];
@@ -22,7 +22,7 @@ export function PlansScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const newPlanDialog = useDisclosure();
-  const plansQuery = usePlans();
+  const plansQuery = usePlanList();
   const plans = plansQuery.isSuccess ? plansQuery.data : [];
   const { upcomingPlans, pastPlans } = groupPlans(plans, useToday());
   const hasPlans = plans.length > 0;

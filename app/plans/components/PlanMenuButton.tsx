@@ -28,7 +28,7 @@ export function PlanMenuButton({ plan }: PlanMenuButtonProps): ReactElement {
 
   const deleteAction = useAction(async () => {
     await planService.deletePlan(plan.id);
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
   });
 
   const actions: SheetAction[] = [

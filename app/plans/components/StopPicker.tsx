@@ -24,7 +24,9 @@ export function StopPicker({ header, plan, plots }: StopPickerProps): ReactEleme
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
-  const addStops = useAddStops(selectedIds, () => navigation.goBack());
+  const addStops = useAddStops(selectedIds, () => {
+    if (navigation.isFocused()) navigation.goBack();
+  });
   const count = selectedIds.length;
 
   function handleToggle(plotId: string): void {
