@@ -92,6 +92,12 @@ it('deletes a plan after a confirmation', async () => {
   expect(screen.getByText('Plan a viewing trip')).toBeVisible();
 });
 
+it('says that driving times send coordinates to the routing server', async () => {
+  await launchOnPlan(await createPlanDevice());
+
+  expect(screen.getByText(/coordinates to the routing server/)).toBeVisible();
+});
+
 it('links to the page for fixing the map', async () => {
   const device = await createPlanDevice();
   const openUrl = jest.spyOn(device.systemActions, 'openUrl');

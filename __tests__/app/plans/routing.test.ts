@@ -140,6 +140,16 @@ describe('the automatic refresh', () => {
     expect(listStopLabels()[0]).toMatch(TIMED_LEG);
   });
 
+  it('reports a failure while the route from an earlier origin stays on screen', async () => {
+    const { fetch } = await launchWithStub({ location: 'slow' });
+    fetch.mockImplementation(refuseRequest);
+
+    await advanceTime(60_000);
+
+    expect(listStopLabels()[1]).toMatch(TIMED_LEG);
+    expect(screen.getByRole('button', { name: 'Retry' })).toBeVisible();
+  });
+
   it('replaces an offline estimate when the connection returns', async () => {
     const { device } = await launchWithStub({ network: 'offline' });
     await pressButton('Order from here');

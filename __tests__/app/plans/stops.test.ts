@@ -123,6 +123,15 @@ describe('a stop', () => {
     expect(openUrl).toHaveBeenCalledWith(expect.stringContaining('=18.920000,98.950000&'));
   });
 
+  it("reads as visited with a visit on the plan's date", async () => {
+    const plot = { ...NEAR_PLOT, visits: [{ visitedAt: '2027-01-06T09:00:00+07:00' }] };
+    const seed = createPlanSeed({ plannedFor: '2027-01-06', plotIds: ['near'] }, [plot]);
+
+    await renderPlan({ seed });
+
+    expect(listStopLabels()[0]).toMatch(/, Visited$/);
+  });
+
   it('has no number and no marker without a location', async () => {
     await renderPlan({ seed: createPlanSeed({ plotIds: ['unlocated', 'near'] }) });
 

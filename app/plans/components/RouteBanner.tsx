@@ -15,14 +15,14 @@ export function RouteBanner({ routing }: RouteBannerProps): ReactElement | null 
   const { t } = useTranslation();
   const { route, isOnline, isPast, isLoading, hasFailed, refreshRoute } = routing;
 
-  if (!isEstimate(route)) {
-    if (isOnline || route.geometry === null) return null;
-    return <NoticeBanner tone="primary" icon="wifi-off" message={t('route.offlineSaved')} />;
-  }
-  if (!isOnline) {
+  if (!isOnline && isEstimate(route)) {
     return <NoticeBanner tone="primary" icon="wifi-off" message={t('route.offlineEstimate')} />;
   }
-  if (!hasFailed && !isPast) return null;
+  if (!isOnline && route.geometry !== null) {
+    return <NoticeBanner tone="primary" icon="wifi-off" message={t('route.offlineSaved')} />;
+  }
+  const needsManualRefresh = hasFailed || (isPast && isEstimate(route));
+  if (!isOnline || !needsManualRefresh) return null;
   if (isLoading) {
     return <NoticeBanner tone="primary" icon="timer-sand" message={t('route.loading')} />;
   }

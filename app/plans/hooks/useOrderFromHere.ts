@@ -19,7 +19,7 @@ export interface OrderFromHere {
 
 export function useOrderFromHere(
   plan: PlanDetail,
-  onOrdered: (orderedPlan: PlanDetail) => void,
+  onOrdered: (orderedPlan: PlanDetail, origin: Coordinates | null) => void,
 ): OrderFromHere {
   const { t } = useTranslation();
   const { planRouteService, positionService } = useServices();
@@ -47,7 +47,7 @@ export function useOrderFromHere(
     const orderedPlan = await planRouteService.orderStops(plan, origin);
     if (!orderedPlan) return showSnackbar(t('planDetail.orderDiscarded'));
 
-    onOrdered(orderedPlan);
+    onOrdered(orderedPlan, origin);
     systemActions.triggerHaptic('success');
     showSnackbar(getResultMessage(orderedPlan, origin));
   });

@@ -4,6 +4,7 @@ import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 
 import { useDependencies } from '@/context/DependenciesContext';
 import { useServices } from '@/context/ServicesContext';
+import type { Coordinates } from '@/core/geo/coordinates';
 import { getCurrentRoute, needsRouteRefresh } from '@/core/plans/currentRoute';
 import type { PlanDetail } from '@/core/plans/planDetail';
 import type { PlanRoute } from '@/core/plans/planRoute';
@@ -45,13 +46,13 @@ export function usePlanRouting(plan: PlanDetail, isDragging: boolean): PlanRouti
   const hasFailed = failedRouteKey === plan.routeKey;
   useEffect(() => dependencies.isOnline.subscribe(() => setFailedRouteKey(null)), [dependencies]);
 
-  function recordResult({ roadRoute, routeKey }: PlanDetail): void {
-    setFailedRouteKey(roadRoute ? null : routeKey);
+  function recordResult(resultPlan: PlanDetail, requestOrigin: Coordinates | null): void {
+    setFailedRouteKey(needsRouteRefresh(resultPlan, requestOrigin) ? resultPlan.routeKey : null);
   }
 
   async function requestRoute(signal?: AbortSignal): Promise<void> {
     const refreshedPlan = await planRouteService.refreshRoute(plan, origin, signal);
-    if (refreshedPlan && !signal?.aborted) recordResult(refreshedPlan);
+    if (refreshedPlan && !signal?.aborted) recordResult(refreshedPlan, origin);
   }
 
   const orderFromHere = useOrderFromHere(plan, recordResult);
