@@ -210,6 +210,17 @@ describe('markers', () => {
     expect(onMarkerPress).toHaveBeenCalledWith('stop-1');
   });
 
+  it("reports a press on the user's position as a map press", () => {
+    const onPress = jest.fn();
+    renderReadyMap({ onPress, markers: [], userPosition: { lat: 18.5, lng: 98.5 } });
+
+    fireEvent.press(screen.getByTestId('marker'), {
+      nativeEvent: { action: 'marker-press', coordinate: COORDINATE },
+    });
+
+    expect(onPress).toHaveBeenCalledWith({ lat: 18.5, lng: 98.5 });
+  });
+
   it('reports the end of a drag', () => {
     const onMarkerDragEnd = jest.fn();
     renderReadyMap({ onMarkerDragEnd, markers: [{ ...STOP, isDraggable: true }] });
@@ -232,6 +243,15 @@ describe('polyline', () => {
 
     expect(screen.getByTestId('polyline').props.lineDashPattern.map(Math.round)).toEqual(
       Platform.select({ ios: [90, 70], android: [18, 14] }),
+    );
+  });
+
+  it('lengthens the dashes of an 8,000 km line on iOS', () => {
+    const points = [{ lat: 0, lng: 27 }, ...ROUTE_POINTS];
+    renderReadyMap({ polyline: { points, isDashed: true } });
+
+    expect(screen.getByTestId('polyline').props.lineDashPattern.map(Math.round)).toEqual(
+      Platform.select({ ios: [1441, 1121], android: [18, 14] }),
     );
   });
 });

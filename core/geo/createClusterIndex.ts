@@ -19,7 +19,7 @@ export interface Cluster<Item> extends Coordinates {
   listItems: () => Item[];
 }
 
-export interface ClusterIndex<Item> {
+interface ClusterIndex<Item> {
   /** Returns the clusters of a view of `size` that shows `region`. */
   getClusters: (region: MapRegion, size: Size) => Cluster<Item>[];
 }

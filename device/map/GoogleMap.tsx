@@ -86,7 +86,7 @@ export function GoogleMap({
             color={colors.route}
           />
         )}
-        <MapMarkers {...markerProps} colors={colors} />
+        <MapMarkers {...markerProps} colors={colors} onPress={onPress} />
       </NativeMap>
     </View>
   );

@@ -11,7 +11,7 @@ const Z_INDEX = { user: 1, marker: 2, selectedMarker: 3 };
 
 interface MapMarkersProps extends Pick<
   MapProps,
-  'markers' | 'userPosition' | 'onMarkerPress' | 'onMarkerDragEnd'
+  'markers' | 'userPosition' | 'onPress' | 'onMarkerPress' | 'onMarkerDragEnd'
 > {
   colors: MapColors;
 }
@@ -20,6 +20,7 @@ export function MapMarkers({
   markers,
   userPosition,
   colors,
+  onPress,
   onMarkerPress,
   onMarkerDragEnd,
 }: MapMarkersProps): ReactElement {
@@ -30,6 +31,8 @@ export function MapMarkers({
           shape={getUserShape(colors)}
           coordinate={convertToLatLng(userPosition)}
           tappable={false}
+          // Android ignores `tappable`, so there this marker takes the map's press.
+          onPress={({ nativeEvent }) => onPress?.(convertFromLatLng(nativeEvent.coordinate))}
           zIndex={Z_INDEX.user}
         />
       )}

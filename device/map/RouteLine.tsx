@@ -5,8 +5,13 @@ import { Polyline } from 'react-native-maps';
 import { ROUTE_DASH_PATTERN, ROUTE_WIDTH } from '@/constants/mapShapes';
 import type { MapPolyline } from '@/core/dependencies/map';
 import { type Camera, getMetresPerPixel } from '@/core/geo/camera';
+import type { Coordinates } from '@/core/geo/coordinates';
+import { getDistanceM } from '@/core/geo/getDistanceM';
 
 import { convertToLatLng } from './conversions';
+
+/** iOS allocates an object for every dash, also off screen, so a longer line gets longer dashes. */
+const MAX_DASHED_LENGTH_PX = 50_000;
 
 interface RouteLineProps {
   polyline: MapPolyline;
@@ -14,9 +19,17 @@ interface RouteLineProps {
   color: string;
 }
 
+function getLengthM(points: Coordinates[]): number {
+  return points
+    .slice(1)
+    .reduce((lengthM, point, index) => lengthM + getDistanceM(points[index]!, point), 0);
+}
+
 /** The Google map measures dashes in metres on iOS, and in physical pixels on Android. */
-function getDashPattern(camera: Camera): number[] {
-  const unitsPerPixel = Platform.OS === 'ios' ? getMetresPerPixel(camera) : PixelRatio.get();
+function getDashPattern({ points }: MapPolyline, camera: Camera): number[] {
+  const minMetresPerPixel = getLengthM(points) / MAX_DASHED_LENGTH_PX;
+  const metresPerPixel = Math.max(getMetresPerPixel(camera), minMetresPerPixel);
+  const unitsPerPixel = Platform.OS === 'ios' ? metresPerPixel : PixelRatio.get();
   return ROUTE_DASH_PATTERN.map((length) => length * unitsPerPixel);
 }
 
@@ -31,7 +44,7 @@ export function RouteLine({ polyline, camera, color }: RouteLineProps): ReactEle
       strokeWidth={ROUTE_WIDTH}
       // With the default round cap, Android draws each dash as a dot.
       lineCap="butt"
-      lineDashPattern={polyline.isDashed ? getDashPattern(camera) : undefined}
+      lineDashPattern={polyline.isDashed ? getDashPattern(polyline, camera) : undefined}
     />
   );
 }
