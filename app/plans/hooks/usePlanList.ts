@@ -20,7 +20,7 @@ export function usePlanList(): UseQueryResult<PlanDetail[]> {
   const queryClient = useQueryClient();
   // The query's own `isStale` is false while it is disabled.
   const isInvalidated = useSyncExternalStore(
-    queryClient.getQueryCache().subscribe,
+    (onChange) => queryClient.getQueryCache().subscribe(onChange),
     () => queryClient.getQueryState(QUERY_KEY)?.isInvalidated ?? false,
   );
 
