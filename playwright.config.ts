@@ -10,6 +10,7 @@ export default defineConfig({
   timeout: 240_000,
   expect: { timeout: 15_000 },
   fullyParallel: true,
+  workers: '100%',
   reporter: 'list',
   use: {
     baseURL: `http://localhost:${PORT}`,

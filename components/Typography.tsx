@@ -25,6 +25,7 @@ export function Typography({
   const { colors, typeface } = useDiaryTheme();
   return (
     <Text
+      lineBreakStrategyIOS="hangul-word"
       {...textProps}
       style={[
         isBold ? typeface.bold : typeface.regular,

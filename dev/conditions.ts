@@ -11,6 +11,7 @@ const conditionsSchema = z.object({
   location: z.enum(['normal', 'slow', 'approximate', 'denied']).catch('normal'),
   camera: z.enum(['allowed', 'denied']).catch('allowed'),
   storage: z.enum(['normal', 'full']).catch('normal'),
+  database: z.enum(['normal', 'slow', 'unreadable', 'unopenable']).catch('normal'),
   network: z.enum(['online', 'offline']).catch('online'),
   routing: z.enum(['simulated', 'fake', 'live']).catch('simulated'),
   locale: z.string().catch('en-TH'),

@@ -28,6 +28,7 @@ import { createFakeRoutingService } from './fakes/createFakeRoutingService';
 import { FakeImageViewer } from './fakes/FakeImageViewer';
 import { createOsrmStubFetch } from './fakes/osrmStub/createOsrmStubFetch';
 import { parseDeviceLocale } from './fakes/parseDeviceLocale';
+import { simulateDatabaseFaults } from './fakes/simulateDatabaseFaults';
 import { limitFileStore, limitSqlConnection } from './fakes/simulateFullStorage';
 import { writeWholeFile } from './fakes/writeWholeFile';
 import { loadSampleImage } from './samplePhotos';
@@ -81,8 +82,10 @@ export async function createDevDependencies(conditions: Conditions): Promise<Dep
   return {
     ...platformDependencies,
     appVersion,
-    openSqlConnection: async () =>
-      limitSqlConnection(await openSqlConnection(`${STORAGE_NAME}.db`), conditions),
+    async openSqlConnection() {
+      const connection = await openSqlConnection(`${STORAGE_NAME}.db`);
+      return simulateDatabaseFaults(limitSqlConnection(connection, conditions), conditions);
+    },
     fileStore: limitFileStore(platformDependencies.fileStore, conditions),
     // Each locale has its own settings, so that changing it shows that locale's first launch.
     settingsStore: createSettingsStore(`${STORAGE_NAME}-settings-${locale}`),

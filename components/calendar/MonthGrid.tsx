@@ -17,6 +17,7 @@ const MONDAY_FIRST_LANGUAGES: Language[] = ['ru', 'zh-Hans'];
 /** Above this font scale, seven columns of two digits do not fit a narrow screen. */
 const MAX_WEEK_LAYOUT_FONT_SCALE = 2;
 const MAX_WEEK_COUNT = 6;
+const MAX_GRID_WIDTH = 364;
 
 interface MonthGridProps {
   /** Any date in the month. */
@@ -37,7 +38,7 @@ export function MonthGrid({ month, today, selectedDate, onSelect }: MonthGridPro
   const blankColumnNames = columnNames.slice(0, getFirstColumnIndex(month, firstWeekday));
 
   return (
-    <>
+    <View style={styles.grid}>
       {hasWeekLayout && (
         <View aria-hidden style={styles.weekdays}>
           {columnNames.map((name) => (
@@ -76,11 +77,12 @@ export function MonthGrid({ month, today, selectedDate, onSelect }: MonthGridPro
           </Touchable>
         ))}
       </View>
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  grid: { alignSelf: 'center', width: '100%', maxWidth: MAX_GRID_WIDTH },
   weekdays: { flexDirection: 'row' },
   // A constant height keeps the arrows under the thumb while the month changes.
   days: {

@@ -10,13 +10,14 @@ import { Card } from '../Card';
 import { ListRow, type ListRowProps } from '../ListRow';
 import { PinPicker } from '../map/PinPicker';
 import { TextButton } from '../TextButton';
-import { PinPreview } from './PinPreview';
+import { PendingPinPreview, PinPreview } from './PinPreview';
 
 export type LocationRowProps = Partial<ListRowProps>;
 
 interface EditableLocationCardProps {
   location: PlotLocation | null;
   isDraft?: boolean;
+  isLocating?: boolean;
   /** Replaces parts of the row under the map. */
   rowProps?: LocationRowProps;
   onPinChange: (pin: Coordinates) => void;
@@ -26,6 +27,7 @@ interface EditableLocationCardProps {
 export function EditableLocationCard({
   location,
   isDraft,
+  isLocating = false,
   rowProps,
   onPinChange,
 }: EditableLocationCardProps): ReactElement {
@@ -36,6 +38,7 @@ export function EditableLocationCard({
   return (
     <Card>
       {location && <PinPreview coordinates={location} isDraft={isDraft} />}
+      {!location && isLocating && <PendingPinPreview />}
       <ListRow
         icon={location ? 'map-marker-outline' : 'map-marker-question-outline'}
         label={location ? t('location.pinned') : t('location.none')}

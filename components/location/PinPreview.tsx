@@ -1,7 +1,8 @@
 import { type ReactElement, useMemo } from 'react';
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
 import { useDependencies } from '@/context/DependenciesContext';
+import { useDiaryTheme } from '@/context/ThemeContext';
 import { type Coordinates, formatCoordinates } from '@/core/geo/coordinates';
 
 /** About 900 m. */
@@ -36,5 +37,18 @@ export function PinPreview({
         isInteractive={false}
       />
     </View>
+  );
+}
+
+/** Has the size of the map, so that the controls under it do not move when a fix arrives. */
+export function PendingPinPreview(): ReactElement {
+  const { colors } = useDiaryTheme();
+  return (
+    <ActivityIndicator
+      aria-hidden
+      size="large"
+      color={colors.primary}
+      style={{ height: DEFAULT_HEIGHT, backgroundColor: colors.primaryContainer }}
+    />
   );
 }

@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { MAX_NAVIGATION_FONT_SCALE } from '@/constants/layout';
 import { FONT_SIZE, getLineHeight } from '@/constants/typography';
 
+import { getFallbackFontRules } from './getFallbackFontRules';
+
 interface PreviewStylesProps {
   fontScale: number;
 }
@@ -14,6 +16,7 @@ const TEXT_SELECTOR = '[dir=auto]:not(input, textarea, [style*=material-communit
 export function PreviewStyles({ fontScale }: PreviewStylesProps): ReactElement {
   return (
     <style>{`
+      ${getFallbackFontRules()}
       #phone ${TEXT_SELECTOR} { zoom: ${fontScale}; }
       #phone :is([role=banner], [role=tablist]) ${TEXT_SELECTOR} {
         zoom: ${Math.min(fontScale, MAX_NAVIGATION_FONT_SCALE)};

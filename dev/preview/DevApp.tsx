@@ -16,7 +16,7 @@ import { createNamedSeed } from '../seeds/createNamedSeed';
 
 const MIN_WIDE_WINDOW_WIDTH = 720;
 /** The app reads these conditions only when it launches. */
-const LAUNCH_CONDITIONS = ['locale', 'routing'];
+const LAUNCH_CONDITIONS = ['database', 'locale', 'routing'];
 
 const conditions = createConditions(readUrlParameters());
 
@@ -25,10 +25,10 @@ async function prepareDependencies(seedName: string | undefined): Promise<Depend
   const seed = createNamedSeed(seedName, IS_BROWSER);
   const dependencies = await createDevDependencies(conditions);
   if (seed) {
-    const { storage } = conditions.getValue();
-    updateConditions(conditions, { storage: 'normal' });
+    const { storage, database } = conditions.getValue();
+    updateConditions(conditions, { storage: 'normal', database: 'normal' });
     await applySeed(dependencies, seed, loadSampleImage);
-    updateConditions(conditions, { storage });
+    updateConditions(conditions, { storage, database });
   }
   // Without the parameter, a reload keeps the changes made since.
   writeUrlParameter('seed', null);

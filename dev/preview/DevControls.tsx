@@ -12,6 +12,7 @@ const CONTROLS = [
   { name: 'location', label: 'GPS', options: ['normal', 'slow', 'approximate', 'denied'] },
   { name: 'camera', label: 'Camera', options: ['allowed', 'denied'] },
   { name: 'storage', label: 'Storage', options: ['normal', 'full'] },
+  { name: 'database', label: 'Database', options: ['normal', 'slow', 'unreadable', 'unopenable'] },
   { name: 'network', label: 'Network', options: ['online', 'offline'] },
   {
     name: 'locale',

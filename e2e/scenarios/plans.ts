@@ -76,7 +76,10 @@ export const PLAN_SCENARIOS: Scenario[] = [
       await waitUntilRoutedFromPosition(app);
     },
   },
-  createPlanScenario('plan-routing', 'location=slow', (t) => [t('planDetail.orderFromHere')]),
+  {
+    ...createPlanScenario('plan-routing', 'location=slow', (t) => [t('planDetail.orderFromHere')]),
+    isBusy: true,
+  },
   createPlanScenario('plan-offline-saved', 'network=offline'),
   createPlanScenario('plan-estimate', 'network=offline', (t) => [t('planDetail.orderFromHere')]),
   createPlanScenario('plan-no-times', 'routing=fake', (t) => [t('planDetail.orderFromHere')]),

@@ -5,6 +5,8 @@ export interface Scenario {
   name: string;
   /** The URL parameters of the preview. */
   parameters?: string;
+  /** The state is a loading one, so its end is not awaited. */
+  isBusy?: boolean;
   /** Reaches the state from the first screen, in any language. */
   reachState?: (app: AppDriver) => Promise<unknown>;
 }

@@ -39,7 +39,7 @@ export function createAppDriver(
     /** `parameters` is a query string such as `seed=sample&network=offline`. */
     async launchApp(parameters = '') {
       await page.goto(`/?locale=${language}-TH&fontScale=${fontScale}&${parameters}`);
-      await phone.getByRole('button').first().waitFor({ timeout: LAUNCH_TIMEOUT_MS });
+      await phone.getByRole('heading').first().waitFor({ timeout: LAUNCH_TIMEOUT_MS });
     },
 
     findText: (text: string | RegExp) =>

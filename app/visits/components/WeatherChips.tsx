@@ -34,6 +34,6 @@ export function WeatherChips({ weather, onChange }: WeatherChipsProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
-  chip: { flexGrow: 1, minWidth: '31%' },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -SPACING.xs },
+  chip: { minWidth: '33.33%', paddingHorizontal: SPACING.xs },
 });

@@ -7,6 +7,7 @@ import { ImageButton } from '@/components/images/ImageButton';
 import { StoredImage } from '@/components/images/StoredImage';
 import { CameraPermissionBanner } from '@/components/PermissionBanners';
 import { RADIUS, SPACING } from '@/constants/layout';
+import type { ImageFile } from '@/core/images/image';
 import type { PlotDetail } from '@/core/plots/plot';
 
 import { PlotImageOverlay } from './PlotImageOverlay';
@@ -23,6 +24,18 @@ interface PhotoStripProps {
 export function PhotoStrip({ plot }: PhotoStripProps): ReactElement {
   const { t } = useTranslation();
   const photos = usePlotImages(plot, 'photo');
+  const [firstPhoto] = photos.images;
+
+  function renderPhoto({ filePath }: ImageFile, imageIndex: number): ReactElement {
+    return (
+      <ImageButton
+        filePath={filePath}
+        label={t('images.photo.name', { number: imageIndex + 1 })}
+        onPress={() => photos.setOverlay({ name: 'viewer', imageIndex })}
+        style={styles.tile}
+      />
+    );
+  }
 
   const addTile = (
     <AddImageTile
@@ -36,26 +49,23 @@ export function PhotoStrip({ plot }: PhotoStripProps): ReactElement {
   return (
     <>
       {photos.isCameraDenied && <CameraPermissionBanner />}
-      {photos.images.length === 0 ? (
+      {photos.images.length <= 1 ? (
         <View style={styles.strip}>
-          <StoredImage
-            filePath={null}
-            hasPlaceholderCaption
-            style={[styles.tile, styles.placeholder]}
-          />
+          <View style={styles.wideTile}>
+            {firstPhoto ? (
+              renderPhoto(firstPhoto, 0)
+            ) : (
+              <StoredImage filePath={null} hasPlaceholderCaption style={styles.tile} />
+            )}
+          </View>
           {addTile}
         </View>
       ) : (
         <FlatList
           horizontal
           data={photos.images}
-          renderItem={({ item: photo, index }) => (
-            <ImageButton
-              filePath={photo.filePath}
-              label={t('images.photo.name', { number: index + 1 })}
-              onPress={() => photos.setOverlay({ name: 'viewer', imageIndex: index })}
-              style={[styles.tile, styles.photo]}
-            />
+          renderItem={({ item, index }) => (
+            <View style={styles.photo}>{renderPhoto(item, index)}</View>
           )}
           ListFooterComponent={addTile}
           initialNumToRender={4}
@@ -77,6 +87,6 @@ const styles = StyleSheet.create({
   },
   tile: { minHeight: PHOTO_STRIP_HEIGHT, borderRadius: RADIUS.card },
   photo: { width: PHOTO_WIDTH },
-  placeholder: { flex: 1 },
+  wideTile: { flex: 1 },
   addTile: { width: ADD_TILE_WIDTH },
 });
