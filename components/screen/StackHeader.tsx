@@ -9,14 +9,17 @@ import { IconButton } from '../IconButton';
 import { Typography } from '../Typography';
 import { HeaderBar } from './HeaderBar';
 
+/** About two lines. */
+const MAX_RECORD_NAME_LENGTH = 40;
+
 interface StackHeaderProps {
   title: string;
   /** A form has a close button, and any other screen a back arrow. */
   leaveAction?: 'back' | 'close';
   /** The default is to go back. */
   onLeave?: () => void;
-  /** Only for a title that the screen also shows in full. */
-  isSingleLine?: boolean;
+  /** Replaces `title` when it is short enough for a header. The screen also shows it in full. */
+  recordName?: string;
   /** The icon buttons at the end of the header. */
   children?: ReactNode;
 }
@@ -25,7 +28,7 @@ export function StackHeader({
   title,
   leaveAction = 'back',
   onLeave,
-  isSingleLine = false,
+  recordName,
   children,
 }: StackHeaderProps): ReactElement {
   const { t } = useTranslation();
@@ -41,10 +44,9 @@ export function StackHeader({
         role="heading"
         variant="heading"
         maxFontSizeMultiplier={MAX_NAVIGATION_FONT_SCALE}
-        numberOfLines={isSingleLine ? 1 : undefined}
         style={styles.title}
       >
-        {title}
+        {recordName && recordName.length <= MAX_RECORD_NAME_LENGTH ? recordName : title}
       </Typography>
       {children}
     </HeaderBar>

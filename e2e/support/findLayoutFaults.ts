@@ -64,6 +64,8 @@ export function findTextFaults(phone: Locator): Promise<string[]> {
       .filter((element) =>
         element.checkVisibility({ opacityProperty: true, visibilityProperty: true }),
       )
+      // A screen under another tab or an overlay is hidden from screen readers, not from layout.
+      .filter((element) => !element.closest('[aria-hidden=true]:has([role=banner])'))
       .flatMap((element) =>
         [...element.childNodes]
           .filter((node) => node.nodeType === Node.TEXT_NODE)

@@ -46,6 +46,7 @@ export function CaptureLocationCard({
   return (
     <EditableLocationCard
       location={pin ? getPinLocation(pin) : fix}
+      isLocating={isWatchingLocation}
       rowProps={getRowProps()}
       onPinChange={onPinChange}
     />

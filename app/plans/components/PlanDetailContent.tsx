@@ -39,7 +39,7 @@ export function PlanDetailContent({ storedPlan }: PlanDetailContentProps): React
   const isAddButtonInPage = useIsLargeText() && hasRoute;
 
   const header = (
-    <StackHeader title={plan.name} isSingleLine>
+    <StackHeader title={t('plan.title')} recordName={plan.name}>
       <PlanMenuButton plan={plan} />
     </StackHeader>
   );

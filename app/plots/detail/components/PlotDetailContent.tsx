@@ -52,7 +52,7 @@ export function PlotDetailContent({ plot }: PlotDetailContentProps): ReactElemen
   }
 
   const header = (
-    <StackHeader title={isNameHidden ? name : t('plotDetail.title')} isSingleLine>
+    <StackHeader title={t('plotDetail.title')} recordName={isNameHidden ? name : undefined}>
       <IconButton icon="pencil-outline" label={t('plotDetail.edit')} onPress={handleEdit} />
       <PlotMenuButton plot={plot} />
     </StackHeader>
