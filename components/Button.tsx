@@ -4,7 +4,7 @@ import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'r
 import type { ColorToken } from '@/constants/colors';
 import { ICON_SIZE, MIN_TOUCH_TARGET, RADIUS, SPACING } from '@/constants/layout';
 import { useDiaryTheme } from '@/context/ThemeContext';
-import { useIsLargeText } from '@/hooks/useFontScale';
+import { useIsExtraLargeText, useIsLargeText } from '@/hooks/useFontScale';
 
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -46,6 +46,7 @@ export function Button({
 }: ButtonProps): ReactElement {
   const { colors } = useDiaryTheme();
   const hasRoomForIcon = !useIsLargeText() || isIconOnly;
+  const labelVariant = useIsExtraLargeText() ? 'body' : 'value';
   const { background, border, content } = BUTTON_COLORS[isDisabled ? 'disabled' : variant];
 
   return (
@@ -65,7 +66,7 @@ export function Button({
         <Icon name={icon} size={ICON_SIZE.md} color={content} />
       )}
       {!isIconOnly && (
-        <Typography variant="value" color={content} isBold isCentred>
+        <Typography variant={labelVariant} color={content} isBold isCentred>
           {label}
         </Typography>
       )}

@@ -4,14 +4,11 @@ import { type AccessibilityProps, StyleSheet, View } from 'react-native';
 import type { ColorToken } from '@/constants/colors';
 import { MIN_TOUCH_TARGET, SPACING } from '@/constants/layout';
 import { joinDetails } from '@/core/text/joinDetails';
-import { useFontScale } from '@/hooks/useFontScale';
+import { useIsExtraLargeText } from '@/hooks/useFontScale';
 
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
-
-/** From this font scale, the text needs the width of the leading icon. */
-const ICONLESS_FONT_SCALE = 2;
 
 export interface ListRowProps extends AccessibilityProps {
   label: string;
@@ -42,7 +39,7 @@ export function ListRow({
   ...accessibilityProps
 }: ListRowProps): ReactElement {
   // The icon of a checkbox or radio row shows its state, so it always stays.
-  const isIconShown = useFontScale() < ICONLESS_FONT_SCALE || 'aria-checked' in accessibilityProps;
+  const isIconShown = !useIsExtraLargeText() || 'aria-checked' in accessibilityProps;
   const content = (
     <>
       {icon && isIconShown && <Icon name={icon} color={iconColor} />}

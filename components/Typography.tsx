@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 import type { ColorToken } from '@/constants/colors';
-import { FONT_SIZE, getLineHeight, type TextVariant } from '@/constants/typography';
+import { getFontSize, getLineHeight, type TextVariant } from '@/constants/typography';
 import { useDiaryTheme } from '@/context/ThemeContext';
+import { useFontScale } from '@/hooks/useFontScale';
 
 interface TypographyProps extends TextProps {
   variant?: TextVariant;
@@ -23,6 +24,7 @@ export function Typography({
   ...textProps
 }: TypographyProps): ReactElement {
   const { colors, typeface } = useDiaryTheme();
+  const fontScale = Math.min(useFontScale(), textProps.maxFontSizeMultiplier ?? Infinity);
   return (
     <Text
       lineBreakStrategyIOS="hangul-word"
@@ -31,9 +33,10 @@ export function Typography({
         isBold ? typeface.bold : typeface.regular,
         {
           color: colors[color],
-          fontSize: FONT_SIZE[variant],
-          lineHeight: getLineHeight(variant),
+          fontSize: getFontSize(variant, fontScale),
+          lineHeight: getLineHeight(variant, fontScale),
           flexShrink: 1,
+          minWidth: 0,
           maxWidth: '100%',
         },
         isCentred && { textAlign: 'center' },

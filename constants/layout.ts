@@ -27,5 +27,8 @@ export const ROUND_TOUCH_TARGET = {
 /** From this font scale, rows and button pairs stack. */
 export const LARGE_TEXT_FONT_SCALE = 1.3;
 
+/** From this font scale, one word can need the whole width of a narrow screen. */
+export const EXTRA_LARGE_TEXT_FONT_SCALE = 2;
+
 /** Header and tab text stops growing at this font scale. No other text is capped. */
 export const MAX_NAVIGATION_FONT_SCALE = 1.3;

@@ -19,11 +19,11 @@ export type MapColors = typeof LIGHT_MAP_COLORS;
 
 const DARK_MAP_COLORS: MapColors = {
   ...LIGHT_MAP_COLORS,
-  land: '#131f25',
-  minorLine: '#1b2a32',
-  majorLine: '#293d47',
-  intersection: '#587383',
-  label: '#8fa5b2',
+  land: '#1c2d2e',
+  minorLine: '#243738',
+  majorLine: '#334b4c',
+  intersection: '#638183',
+  label: '#9db4b5',
   marker: DARK_COLORS.primary,
   onMarker: DARK_COLORS.onPrimary,
   shadow: '#000000',

@@ -1,4 +1,4 @@
-import { LARGE_TEXT_FONT_SCALE } from '@/constants/layout';
+import { EXTRA_LARGE_TEXT_FONT_SCALE, LARGE_TEXT_FONT_SCALE } from '@/constants/layout';
 import { useDependencies } from '@/context/DependenciesContext';
 import { roundToDigits } from '@/core/numbers/roundToDigits';
 
@@ -11,4 +11,8 @@ export function useFontScale(): number {
 
 export function useIsLargeText(): boolean {
   return useFontScale() >= LARGE_TEXT_FONT_SCALE;
+}
+
+export function useIsExtraLargeText(): boolean {
+  return useFontScale() >= EXTRA_LARGE_TEXT_FONT_SCALE;
 }

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MAX_NAVIGATION_FONT_SCALE, SPACING } from '@/constants/layout';
+import { useIsLargeText } from '@/hooks/useFontScale';
 
 import { Typography } from '../Typography';
 import { HeaderBar } from './HeaderBar';
@@ -14,6 +15,7 @@ interface TabHeaderProps {
 }
 
 export function TabHeader({ title, subtitle, children }: TabHeaderProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <HeaderBar>
       <View style={styles.content}>
@@ -25,12 +27,8 @@ export function TabHeader({ title, subtitle, children }: TabHeaderProps): ReactE
           >
             {title}
           </Typography>
-          {subtitle !== undefined && (
-            <Typography
-              variant="caption"
-              color="onSurfaceVariant"
-              maxFontSizeMultiplier={MAX_NAVIGATION_FONT_SCALE}
-            >
+          {subtitle !== undefined && !isLargeText && (
+            <Typography variant="caption" color="onSurfaceVariant">
               {subtitle}
             </Typography>
           )}

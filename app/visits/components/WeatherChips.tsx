@@ -35,5 +35,5 @@ export function WeatherChips({ weather, onChange }: WeatherChipsProps): ReactEle
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -SPACING.xs },
-  chip: { minWidth: '33.33%', paddingHorizontal: SPACING.xs },
+  chip: { flexGrow: 1, minWidth: '33.33%', paddingHorizontal: SPACING.xs },
 });

@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   fact: {
     flexGrow: 1,
-    minWidth: '31%',
+    minWidth: '27%',
     maxWidth: '100%',
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,

@@ -10,6 +10,7 @@ import { useFormatters } from '@/context/LocaleContext';
 import { useSettings } from '@/context/SettingsContext';
 import { useDiaryTheme } from '@/context/ThemeContext';
 import type { PlotDetail } from '@/core/plots/plot';
+import { useIsExtraLargeText } from '@/hooks/useFontScale';
 import { usePlotTexts } from '@/hooks/usePlotTexts';
 
 import { EditPrompt } from './EditPrompt';
@@ -24,6 +25,7 @@ interface FigureProps {
 
 function Figure({ label, value, caption, addAction }: FigureProps): ReactElement {
   const { colors } = useDiaryTheme();
+  const valueVariant = useIsExtraLargeText() ? 'value' : 'title';
   return (
     <View style={[styles.figure, { backgroundColor: colors.surface }]}>
       <Typography variant="caption" color="onSurfaceVariant">
@@ -32,7 +34,9 @@ function Figure({ label, value, caption, addAction }: FigureProps): ReactElement
       {value === null ? (
         <TextButton {...addAction} />
       ) : (
-        <Typography variant="title">{value}</Typography>
+        <Typography variant={valueVariant} isBold>
+          {value}
+        </Typography>
       )}
       {value !== null && caption !== null && (
         <Typography variant="caption" color="onSurfaceVariant">
