@@ -10,6 +10,16 @@ test('seed=large shows 2,000 plots', async ({ page }) => {
   await expect(findText('2,000 plots')).toBeVisible();
 });
 
+test('a covered list mounts only the rows of one screen', async ({ page }) => {
+  const { launchApp, pressButton, findText, phone } = createAppDriver(page);
+  await launchApp('seed=heavy');
+
+  await pressButton(/^[^,]+ 200,/);
+  await findText('Add visit').waitFor();
+
+  expect(await phone.getByLabel(', 5 visits').count()).toBeLessThan(30);
+});
+
 test('a dev control replaces the diary with the sample', async ({ page }) => {
   const { launchApp, setCondition, findText } = createAppDriver(page);
   await launchApp();

@@ -11,8 +11,14 @@ interface PreviewStylesProps {
 
 // react-native-web gives each Text the attribute dir="auto". Icons and inputs have it too.
 const TEXT_SELECTOR = '[dir=auto]:not(input, textarea, [style*=material-community])';
+// Under `display: none` every row measures 0, so FlashList mounts all of them.
+const COVERED_SCREEN_SELECTOR =
+  '[style*="display: none"]:is([aria-hidden=true], :has(> [aria-hidden=true]))';
 
-/** Makes a browser do what a phone does: scale text, and grow a multiline input with its text. */
+/**
+ * Makes a browser do what a phone does: scale text, grow a multiline input with its text, and keep
+ * the layout of a covered screen.
+ */
 export function PreviewStyles({ fontScale }: PreviewStylesProps): ReactElement {
   return (
     <style>{`
@@ -27,6 +33,7 @@ export function PreviewStyles({ fontScale }: PreviewStylesProps): ReactElement {
         outline: none;
       }
       #phone textarea { field-sizing: content; }
+      #phone ${COVERED_SCREEN_SELECTOR} { display: flex !important; visibility: hidden; }
       .__expo_fast_refresh { display: none !important; }
       #phone * { scrollbar-width: none; }
     `}</style>

@@ -12,6 +12,8 @@ import {
 import { writeWholeFile } from '../fakes/writeWholeFile';
 
 const STORAGE_KEY = 'files';
+/** Joins the many writes of a seed or restore into one. */
+const SAVE_DELAY_MS = 100;
 
 interface FileAccess {
   fileStore: FileStore;
@@ -47,7 +49,7 @@ export async function createBrowserFiles(): Promise<FileAccess> {
   // One record for the whole map: a structured clone stores bytes that files share only once.
   const memoryStore = createMemoryFileStore(files, () => {
     window.clearTimeout(saveTimer);
-    saveTimer = window.setTimeout(() => void set(STORAGE_KEY, files));
+    saveTimer = window.setTimeout(() => void set(STORAGE_KEY, files), SAVE_DELAY_MS);
   });
 
   // An image element needs an object URL, and the memory store its own URI.
