@@ -61,9 +61,14 @@ export function createFileStore(rootDirectoryName: string): FileStore {
     return file;
   }
 
-  async function listFiles(directoryPath: string): Promise<FileInfo[]> {
+  async function listFiles(
+    directoryPath: string,
+    excludedPaths?: ReadonlySet<string>,
+  ): Promise<FileInfo[]> {
     const directory = new Directory(rootDirectory, directoryPath);
-    const fileNames = directory.info().files ?? [];
+    const fileNames = (directory.info().files ?? []).filter(
+      (fileName) => !excludedPaths?.has(`${directoryPath}/${fileName}`),
+    );
     const files: FileInfo[] = [];
 
     for (const [index, fileName] of fileNames.entries()) {
@@ -86,6 +91,8 @@ export function createFileStore(rootDirectoryName: string): FileStore {
     getUri: (filePath) => Paths.join(rootDirectory, filePath),
     getFreeSpaceBytes: () => Paths.availableDiskSpace,
     listFiles,
+    getDirectorySizeBytes: async (directoryPath) =>
+      new Directory(rootDirectory, directoryPath).info().size ?? 0,
     async importFile(sourceUri, filePath) {
       const targetFile = getSandboxFile(filePath);
       targetFile.parentDirectory.create({ intermediates: true, idempotent: true });

@@ -19,15 +19,10 @@ export interface DiskService {
 export function createDiskService({ database, fileStore }: ServiceContext): DiskService {
   const launchedAtMs = Date.now();
 
-  async function getDirectorySizeBytes(directory: string): Promise<number> {
-    const files = await fileStore.listFiles(directory);
-    return files.reduce((totalBytes, file) => totalBytes + file.sizeBytes, 0);
-  }
-
   return {
     getStorageUsage: async () => ({
-      photoBytes: await getDirectorySizeBytes(IMAGE_DIRECTORIES.photo),
-      deedScanBytes: await getDirectorySizeBytes(IMAGE_DIRECTORIES.deedScan),
+      photoBytes: await fileStore.getDirectorySizeBytes(IMAGE_DIRECTORIES.photo),
+      deedScanBytes: await fileStore.getDirectorySizeBytes(IMAGE_DIRECTORIES.deedScan),
       databaseBytes: await database.runQuery(getDatabaseSizeBytes),
     }),
 
@@ -36,11 +31,9 @@ export function createDiskService({ database, fileStore }: ServiceContext): Disk
         await database.runQuery(fileReferenceRepository.listAllFilePaths),
       );
       for (const directory of Object.values(IMAGE_DIRECTORIES)) {
-        const files = await fileStore.listFiles(directory);
+        const unreferencedFiles = await fileStore.listFiles(directory, referencedPaths);
         // A file from this launch can be waiting for its row.
-        const orphanFiles = files.filter(
-          (file) => file.modifiedAtMs < launchedAtMs && !referencedPaths.has(file.filePath),
-        );
+        const orphanFiles = unreferencedFiles.filter((file) => file.modifiedAtMs < launchedAtMs);
         await fileStore.deleteFiles(orphanFiles.map((file) => file.filePath));
       }
     },

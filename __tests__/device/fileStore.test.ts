@@ -41,6 +41,12 @@ describe('listFiles', () => {
     expect(await fileStore.listFiles('photos')).toEqual([]);
   });
 
+  it('omits the files in excludedPaths', async () => {
+    writeFile('file:///mock/document/diary/photos/a.jpg');
+
+    expect(await fileStore.listFiles('photos', new Set(['photos/a.jpg']))).toEqual([]);
+  });
+
   it('omits subdirectories', async () => {
     new Directory('file:///mock/document/diary/photos/nested').create({ intermediates: true });
 
@@ -62,6 +68,19 @@ describe('listFiles', () => {
     files[119].delete();
 
     expect(await listing).toHaveLength(119);
+  });
+});
+
+describe('getDirectorySizeBytes', () => {
+  it('sums the files', async () => {
+    writeFile('file:///mock/document/diary/photos/a.jpg');
+    writeFile('file:///mock/document/diary/photos/b.jpg', [4, 5]);
+
+    expect(await fileStore.getDirectorySizeBytes('photos')).toBe(5);
+  });
+
+  it('returns 0 for a missing directory', async () => {
+    expect(await fileStore.getDirectorySizeBytes('photos')).toBe(0);
   });
 });
 

@@ -22,7 +22,9 @@ export interface FileStore {
   getUri: (filePath: string) => string;
   getFreeSpaceBytes: () => number;
   /** Returns an empty list when `directory` does not exist. */
-  listFiles: (directory: string) => Promise<FileInfo[]>;
+  listFiles: (directory: string, excludedPaths?: ReadonlySet<string>) => Promise<FileInfo[]>;
+  /** Returns 0 when `directory` does not exist. */
+  getDirectorySizeBytes: (directory: string) => Promise<number>;
   /** Moves a cache file into the sandbox, creating the parent directory. */
   importFile: (sourceUri: string, filePath: string) => Promise<void>;
   /** Skips the files that do not exist. */

@@ -65,12 +65,16 @@ export function createMemoryFileStore(
   return {
     getUri: (filePath) => ROOT_URI + filePath,
     getFreeSpaceBytes: () => FREE_SPACE_BYTES,
-    listFiles: async (directory) =>
-      listEntries(directory).map(([filePath, file]) => ({
-        filePath,
-        sizeBytes: getSizeBytes(file),
-        modifiedAtMs: file.modifiedAtMs,
-      })),
+    getDirectorySizeBytes: async (directory) =>
+      listEntries(directory).reduce((totalBytes, [, file]) => totalBytes + getSizeBytes(file), 0),
+    listFiles: async (directory, excludedPaths) =>
+      listEntries(directory)
+        .filter(([filePath]) => !excludedPaths?.has(filePath))
+        .map(([filePath, file]) => ({
+          filePath,
+          sizeBytes: getSizeBytes(file),
+          modifiedAtMs: file.modifiedAtMs,
+        })),
     async importFile(sourceUri, filePath) {
       files.set(filePath, getFile(sourceUri));
       await deleteCacheFile(sourceUri);

@@ -48,24 +48,26 @@ it('does not scan while another screen has the focus', async () => {
   const device = await renderApp();
   await pressControl('tab', 'Settings');
   await pressControl('tab', 'Plots');
-  const listFiles = jest.spyOn(device.fileStore, 'listFiles');
+  const getDirectorySizeBytes = jest.spyOn(device.fileStore, 'getDirectorySizeBytes');
 
   await runMutation();
 
-  expect(listFiles).not.toHaveBeenCalled();
+  expect(getDirectorySizeBytes).not.toHaveBeenCalled();
 });
 
 it('completes a write without waiting for the scan', async () => {
   const device = await renderApp();
   await pressControl('tab', 'Settings');
-  jest.spyOn(device.fileStore, 'listFiles').mockReturnValue(new Promise(() => {}));
+  jest.spyOn(device.fileStore, 'getDirectorySizeBytes').mockReturnValue(new Promise(() => {}));
 
   expect(await runMutation()).toBe('success');
 });
 
 it('measures again on Retry after a failed scan', async () => {
   const device = await renderApp({ plots: PLOTS });
-  jest.spyOn(device.fileStore, 'listFiles').mockRejectedValueOnce(new Error('I/O error'));
+  jest
+    .spyOn(device.fileStore, 'getDirectorySizeBytes')
+    .mockRejectedValueOnce(new Error('I/O error'));
   await pressControl('tab', 'Settings');
 
   await pressButton('Retry');
