@@ -38,14 +38,15 @@ export function ListRow({
   onPress,
   ...accessibilityProps
 }: ListRowProps): ReactElement {
+  const isExtraLargeText = useIsExtraLargeText();
   // The icon of a checkbox or radio row shows its state, so it always stays.
-  const isIconShown = !useIsExtraLargeText() || 'aria-checked' in accessibilityProps;
+  const isIconShown = !isExtraLargeText || 'aria-checked' in accessibilityProps;
   const content = (
     <>
       {icon && isIconShown && <Icon name={icon} color={iconColor} />}
       <View style={styles.texts}>
         <View style={styles.labels}>
-          <Typography variant="value" color={labelColor}>
+          <Typography variant={isExtraLargeText ? 'body' : 'value'} color={labelColor}>
             {label}
           </Typography>
           {description !== null && (

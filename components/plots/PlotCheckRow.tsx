@@ -9,7 +9,7 @@ import type { Coordinates } from '@/core/geo/coordinates';
 import type { PlotSummary } from '@/core/plots/plot';
 import { getPlotDistanceM } from '@/core/plots/plotDistance';
 import { joinDetails } from '@/core/text/joinDetails';
-import { useIsLargeText } from '@/hooks/useFontScale';
+import { useIsExtraLargeText, useIsLargeText } from '@/hooks/useFontScale';
 import { usePlotTexts } from '@/hooks/usePlotTexts';
 
 import { Card } from '../Card';
@@ -37,6 +37,7 @@ export function PlotCheckRow({
   const { colors } = useDiaryTheme();
   const { formatDistance } = useFormatters();
   const isLargeText = useIsLargeText();
+  const nameVariant = useIsExtraLargeText() ? 'body' : 'value';
   const texts = usePlotTexts(plot);
   const distanceM = getPlotDistanceM(plot, position);
   const details = [
@@ -58,7 +59,7 @@ export function PlotCheckRow({
       >
         {!isLargeText && <StoredImage filePath={plot.thumbnailPath} style={styles.thumbnail} />}
         <View style={styles.texts}>
-          <Typography variant="value" isBold>
+          <Typography variant={nameVariant} isBold>
             {texts.name}
           </Typography>
           <Typography variant="caption" color="onSurfaceVariant">

@@ -10,6 +10,7 @@ import { Typography } from '@/components/Typography';
 import { SPACING } from '@/constants/layout';
 import type { PlanDetail } from '@/core/plans/planDetail';
 import { joinDetails } from '@/core/text/joinDetails';
+import { useIsLargeText } from '@/hooks/useFontScale';
 
 import { usePlanTexts } from '../hooks/usePlanTexts';
 
@@ -22,6 +23,7 @@ interface PlanCardProps {
 }
 
 export function PlanCard({ plan, onPress }: PlanCardProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const { date, stopCount, duration } = usePlanTexts(plan);
   const thumbnailPaths = [...plan.locatedStops, ...plan.unlocatedStops]
     .flatMap((stop) => stop.plot.thumbnailPath ?? [])
@@ -38,7 +40,7 @@ export function PlanCard({ plan, onPress }: PlanCardProps): ReactElement {
           <Typography variant="value" isBold>
             {plan.name}
           </Typography>
-          <Icon name="chevron-right" />
+          {!isLargeText && <Icon name="chevron-right" />}
         </View>
         <View style={styles.details}>
           <IconText icon="calendar-outline" text={date} />
