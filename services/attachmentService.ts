@@ -6,8 +6,10 @@ import * as formRepository from '@/database/formRepository';
 import * as imageRequestRepository from '@/database/imageRequestRepository';
 import * as photoRepository from '@/database/photoRepository';
 
-import { importImages, type ImportResult, runWithSpaceCheck } from './importImages';
+import { discardImageFiles } from './fileCleanup';
+import { importImages, type ImportResult } from './importImages';
 import { runDeletingTransaction } from './runDeletingTransaction';
+import { runWithSpaceCheck } from './runWithSpaceCheck';
 import type { ServiceContext } from './serviceContext';
 
 /** Adds photos and deed scans to plots and to unfinished forms, and deletes saved ones. */
@@ -52,8 +54,8 @@ export function createAttachmentService(context: ServiceContext): AttachmentServ
         await attachImages(sql, request, images);
       });
     } catch (error) {
-      // A failed deletion leaves orphans for the next launch, and must not replace `error`.
-      await fileStore.deleteFiles(images.map((image) => image.filePath)).catch(() => {});
+      const filePaths = images.map((image) => image.filePath);
+      await discardImageFiles(fileStore, filePaths);
       throw error;
     }
   }

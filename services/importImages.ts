@@ -5,10 +5,10 @@ import { getImageFilePath, type ImageKind, type ImportedImage } from '@/core/ima
 import { JPEG_OPTIONS } from '@/core/images/jpegOptions';
 import { StorageFullError } from '@/core/storage/StorageFullError';
 
+import { discardCacheFile, runAndClose, runOrDiscardFile } from './fileCleanup';
+import { runWithSpaceCheck } from './runWithSpaceCheck';
 import type { ServiceContext } from './serviceContext';
 
-/** Enough for one downscaled JPEG and the rows that reference it. */
-const MIN_FREE_SPACE_BYTES = 10_000_000;
 const JPEG_END_MARKER = [0xff, 0xd9];
 
 export interface ImportResult {
@@ -17,25 +17,15 @@ export interface ImportResult {
   error: unknown;
 }
 
-function assertFreeSpace(fileStore: FileStore): void {
-  const freeSpaceBytes = fileStore.getFreeSpaceBytes();
-  if (freeSpaceBytes >= MIN_FREE_SPACE_BYTES) return;
-  throw new StorageFullError(
-    `freeSpaceBytes must be >= ${MIN_FREE_SPACE_BYTES}, got ${freeSpaceBytes}`,
-  );
-}
-
 /** On a full disk, Android's encoder reports success and leaves a truncated file. */
 async function assertCompleteJpeg(fileStore: FileStore, uri: string): Promise<void> {
   const reader = await fileStore.openReader(uri);
-  try {
+  await runAndClose(reader, async () => {
     const offset = Math.max(0, reader.sizeBytes - JPEG_END_MARKER.length);
     const lastBytes = await reader.readBytes(offset, JPEG_END_MARKER.length);
     if (JPEG_END_MARKER.every((byte, index) => lastBytes[index] === byte)) return;
     throw new StorageFullError(`JPEG of ${reader.sizeBytes} bytes has no end marker: ${uri}`);
-  } finally {
-    await reader.close();
-  }
+  });
 }
 
 async function convertImage(
@@ -46,32 +36,15 @@ async function convertImage(
   const id = generateId();
   const filePath = getImageFilePath(kind, id);
   const jpeg = await imageEncoder.encodeJpeg(uri, JPEG_OPTIONS);
-  try {
+  await runOrDiscardFile(fileStore, jpeg.uri, async () => {
     await assertCompleteJpeg(fileStore, jpeg.uri);
     await fileStore.importFile(jpeg.uri, filePath);
-  } catch (error) {
-    await fileStore.deleteCacheFile(jpeg.uri);
-    throw error;
-  }
+  });
 
   const takenAt = readExifDate(exif ?? {}) ?? new Date();
   const coordinates = readExifCoordinates(exif ?? {}) ?? { lat: null, lng: null };
   const { width, height } = jpeg;
   return { id, filePath, width, height, takenAt: takenAt.toISOString(), ...coordinates };
-}
-
-/** The native modules have no error code for a full disk, so this checks before and after. */
-export async function runWithSpaceCheck<Result>(
-  fileStore: FileStore,
-  operation: () => Promise<Result>,
-): Promise<Result> {
-  assertFreeSpace(fileStore);
-  try {
-    return await operation();
-  } catch (error) {
-    assertFreeSpace(fileStore);
-    throw error;
-  }
 }
 
 /** Downscales the images into the sandbox. One failure does not lose the other images. */
@@ -92,8 +65,7 @@ export async function importImages(
     } catch (error) {
       result.error = error;
     }
-    // The system clears the cache by itself, so a leftover file does not fail the import.
-    await fileStore.deleteCacheFile(pickedImage.uri).catch(() => {});
+    await discardCacheFile(fileStore, pickedImage.uri);
   }
   return result;
 }

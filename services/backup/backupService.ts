@@ -1,9 +1,9 @@
 import { createProgressTracker, type TaskOptions } from '@/core/backup/createProgressTracker';
 import type { Settings } from '@/core/settings/settings';
 
+import { discardCacheFile, runOrDiscardFile } from '../fileCleanup';
 import type { ServiceContext } from '../serviceContext';
 import { createBackup, type CreatedBackup } from './createBackup';
-import { discardTemporaryFile, runOrDiscardFile } from './fileHandling';
 import { type BackupPreview, inspectBackup } from './inspectBackup';
 import { restoreBackup, type RestoreResult } from './restoreBackup';
 
@@ -36,6 +36,6 @@ export function createBackupService(context: ServiceContext): BackupService {
 
     restoreBackup: (uri, options) => restoreBackup(context, uri, createProgressTracker(options)),
 
-    discardBackup: (uri) => discardTemporaryFile(fileStore, uri),
+    discardBackup: (uri) => discardCacheFile(fileStore, uri),
   };
 }

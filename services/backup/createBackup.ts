@@ -8,9 +8,9 @@ import { createZipWriter } from '@/core/backup/zip/createZipWriter';
 import type { BinaryWriter, FileInfo, FileStore } from '@/core/dependencies/fileStore';
 import type { Settings } from '@/core/settings/settings';
 
-import { runWithSpaceCheck } from '../importImages';
+import { runAndClose, runOrDiscardFile } from '../fileCleanup';
+import { runWithSpaceCheck } from '../runWithSpaceCheck';
 import type { ServiceContext } from '../serviceContext';
-import { runAndClose, runOrDiscardFile } from './fileHandling';
 import { readStoredDiary, type StoredDiary } from './readStoredDiary';
 
 /** An archive in the temporary directory. */

@@ -6,9 +6,9 @@ import { sumSizeBytes } from '@/core/backup/sizeLimits';
 import type { ZipEntry } from '@/core/backup/zip/listZipEntries';
 import { readZipEntry } from '@/core/backup/zip/readZipEntry';
 
+import { runAndClose } from '../fileCleanup';
 import type { ServiceContext } from '../serviceContext';
 import type { BackupFile } from './createBackup';
-import { runAndClose } from './fileHandling';
 import { prepareRestore } from './prepareRestore';
 import type { RestoreResult } from './restoreBackup';
 

@@ -7,9 +7,9 @@ import { readZipEntry } from '@/core/backup/zip/readZipEntry';
 import type { FileStore } from '@/core/dependencies/fileStore';
 import * as diaryRepository from '@/database/diaryRepository';
 
-import { runWithSpaceCheck } from '../importImages';
+import { discardImageFiles, runAndClose, runOrDiscardFile } from '../fileCleanup';
+import { runWithSpaceCheck } from '../runWithSpaceCheck';
 import type { ServiceContext } from '../serviceContext';
-import { runAndClose, runOrDiscardFile } from './fileHandling';
 import { prepareRestore } from './prepareRestore';
 
 const STAGING_FILE_NAME = 'extracted-image';
@@ -71,8 +71,7 @@ async function restoreArchive(
       ),
     );
   } catch (error) {
-    // A failed deletion leaves orphans for the next launch, and must not replace `error`.
-    await fileStore.deleteFiles(writtenPaths).catch(() => {});
+    await discardImageFiles(fileStore, writtenPaths);
     throw error;
   }
   return { addedCounts: changes.addedCounts, settings: changes.settings };

@@ -12,12 +12,17 @@ export async function runAndClose<Result>(
   }
 }
 
-/** Never rejects, because the next launch deletes a temporary file that is left over. */
-export function discardTemporaryFile(fileStore: FileStore, uri: string): Promise<void> {
+/** Never rejects, because `deleteOrphanFiles` deletes a leftover file at the next launch. */
+export function discardImageFiles(fileStore: FileStore, filePaths: string[]): Promise<void> {
+  return fileStore.deleteFiles(filePaths).catch(() => {});
+}
+
+/** Never rejects, because the system or the next launch deletes a leftover file. */
+export function discardCacheFile(fileStore: FileStore, uri: string): Promise<void> {
   return fileStore.deleteCacheFile(uri).catch(() => {});
 }
 
-/** Deletes the temporary file at `uri` when `operation` rejects. */
+/** Deletes the cache file at `uri` when `operation` rejects. */
 export async function runOrDiscardFile<Result>(
   fileStore: FileStore,
   uri: string,
@@ -26,7 +31,7 @@ export async function runOrDiscardFile<Result>(
   try {
     return await operation();
   } catch (error) {
-    await discardTemporaryFile(fileStore, uri);
+    await discardCacheFile(fileStore, uri);
     throw error;
   }
 }
