@@ -1,5 +1,5 @@
 import type { SqlConnection } from '@/core/dependencies/sqlConnection';
-import type { Photo } from '@/core/images/image';
+import type { ImportedImage, Photo } from '@/core/images/image';
 
 import { insertRow, selectColumn } from './statements';
 
@@ -12,6 +12,14 @@ const PHOTO_COLUMNS = `
 export function insertPhoto(sql: SqlConnection, photo: Photo): Promise<void> {
   const { ownerType, ownerId, ...columns } = photo;
   return insertRow(sql, 'photos', { ...columns, visitId: ownerType === 'visit' ? ownerId : null });
+}
+
+export async function appendPhotos(
+  sql: SqlConnection,
+  owner: Pick<Photo, 'plotId' | 'ownerType' | 'ownerId'>,
+  images: ImportedImage[],
+): Promise<void> {
+  for (const image of images) await insertPhoto(sql, { ...image, ...owner });
 }
 
 /** Returns the file paths of the deleted rows. */

@@ -2,7 +2,7 @@ import type { SqlConnection, SqlValue } from '@/core/dependencies/sqlConnection'
 import type { AreaEntry, Plot, PlotChanges, PlotSummary } from '@/core/plots/plot';
 import type { SearchDocument } from '@/core/plots/searchPlots';
 
-import { insertRow, updateRow } from './statements';
+import { insertRow, selectColumn, updateRow } from './statements';
 
 type PlotRow = Omit<Plot, 'areaEntry'> & { areaEntry: string | null };
 
@@ -71,6 +71,11 @@ export function listPlotSummaries(sql: SqlConnection): Promise<PlotSummary[]> {
   return sql.selectRows(
     `SELECT ${PLOT_SUMMARY_COLUMNS} FROM plots ORDER BY createdAt DESC, rowid DESC`,
   );
+}
+
+/** Lists the plots whose link awaits resolution, newest first. */
+export function listPendingPlotIds(sql: SqlConnection): Promise<string[]> {
+  return selectColumn(sql, "SELECT id FROM plots WHERE linkStatus = 'pending' ORDER BY rowid DESC");
 }
 
 /** A phone number is listed without its spaces, so that it matches however the query groups it. */

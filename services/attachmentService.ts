@@ -1,3 +1,4 @@
+import type { PickedImage } from '@/core/dependencies/photoSource';
 import type { SqlConnection } from '@/core/dependencies/sqlConnection';
 import type { ImageRequest } from '@/core/forms/unfinishedForm';
 import type { ImageKind, ImageSource, ImportedImage } from '@/core/images/image';
@@ -33,31 +34,29 @@ async function attachImages(
   } else if (kind === 'deedScan') {
     await deedScanRepository.appendDeedScans(sql, plotId, images);
   } else {
-    for (const image of images) {
-      await photoRepository.insertPhoto(sql, {
-        ...image,
-        plotId,
-        ownerType: 'plot',
-        ownerId: plotId,
-      });
-    }
+    await photoRepository.appendPhotos(sql, { plotId, ownerType: 'plot', ownerId: plotId }, images);
   }
 }
 
 export function createAttachmentService(context: ServiceContext): AttachmentService {
   const { database, fileStore, photoSource } = context;
 
-  async function completeRequest(request: ImageRequest, images: ImportedImage[]): Promise<void> {
+  async function completeRequest(
+    request: ImageRequest,
+    pickedImages: PickedImage[],
+  ): Promise<ImportResult> {
+    const result = await importImages(context, pickedImages, request.kind);
     try {
       await database.runTransaction(async (sql) => {
         await imageRequestRepository.deleteImageRequest(sql);
-        await attachImages(sql, request, images);
+        await attachImages(sql, request, result.images);
       });
     } catch (error) {
-      const filePaths = images.map((image) => image.filePath);
+      const filePaths = result.images.map((image) => image.filePath);
       await discardImageFiles(fileStore, filePaths);
       throw error;
     }
+    return result;
   }
 
   return {
@@ -67,18 +66,13 @@ export function createAttachmentService(context: ServiceContext): AttachmentServ
       const launchPicker =
         source === 'camera' ? photoSource.launchCamera : photoSource.launchLibrary;
       const pickedImages = await runWithSpaceCheck(fileStore, launchPicker);
-      const result = await importImages(context, pickedImages, request.kind);
-      await completeRequest(request, result.images);
-      return result;
+      return completeRequest(request, pickedImages);
     },
 
     async recoverPendingImages() {
       const request = await database.runQuery(imageRequestRepository.findImageRequest);
       if (!request) return { images: [], error: null };
-      const pickedImages = await photoSource.getPendingImages();
-      const result = await importImages(context, pickedImages, request.kind);
-      await completeRequest(request, result.images);
-      return result;
+      return completeRequest(request, await photoSource.getPendingImages());
     },
 
     deleteImage: (plotId, kind, imageId) =>

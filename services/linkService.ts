@@ -3,7 +3,6 @@ import { parseMapLink } from '@/core/links/parseMapLink';
 import type { DraftFields } from '@/core/links/pasteLinkForm';
 import { createPlot } from '@/core/plots/plot';
 import * as formRepository from '@/database/formRepository';
-import * as linkRepository from '@/database/linkRepository';
 import * as plotRepository from '@/database/plotRepository';
 
 import type { ServiceContext } from './serviceContext';
@@ -63,7 +62,7 @@ export function createLinkService(context: ServiceContext): LinkService {
         await plotRepository.updatePlot(sql, plotId, { linkStatus: 'pending' });
       }),
 
-    listPendingPlotIds: () => database.runQuery(linkRepository.listPendingPlotIds),
+    listPendingPlotIds: () => database.runQuery(plotRepository.listPendingPlotIds),
 
     async resolvePendingLink(plotId) {
       if (!isOnline.getValue()) return;

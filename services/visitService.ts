@@ -29,14 +29,12 @@ export interface VisitService {
   deleteVisit: (visitId: string) => Promise<void>;
 }
 
-async function insertVisitPhotos(
+function insertVisitPhotos(
   sql: SqlConnection,
   { id, plotId }: Pick<Visit, 'id' | 'plotId'>,
   images: ImportedImage[],
 ): Promise<void> {
-  for (const image of images) {
-    await photoRepository.insertPhoto(sql, { ...image, plotId, ownerType: 'visit', ownerId: id });
-  }
+  return photoRepository.appendPhotos(sql, { plotId, ownerType: 'visit', ownerId: id }, images);
 }
 
 /** Inserts a visit with its photos. A draft plot becomes active. */
