@@ -1,5 +1,6 @@
 import type { Route, RouteLeg } from '@/core/dependencies/routingService';
 import type { Coordinates } from '@/core/geo/coordinates';
+import { sumNumbers } from '@/core/numbers/sumNumbers';
 
 export interface Waypoint {
   coordinates: Coordinates;
@@ -36,7 +37,7 @@ export function createStartLeg(snapDistanceM: number | null): RouteLeg {
 }
 
 export function sumDurationS(path: RoadPath): number {
-  return path.waypoints.reduce((totalS, { leg }) => totalS + (leg.durationS ?? 0), 0);
+  return sumNumbers(path.waypoints.map(({ leg }) => leg.durationS ?? 0));
 }
 
 /** Lists the stops that `path` visits, then the stops that it skips. */

@@ -3,6 +3,7 @@ import { formatNumber } from '@/core/numbers/formatNumber';
 import { normaliseDigits } from '@/core/numbers/normaliseDigits';
 import { parseNumberInput } from '@/core/numbers/parseNumberInput';
 import { roundToDigits } from '@/core/numbers/roundToDigits';
+import { sumNumbers } from '@/core/numbers/sumNumbers';
 import type { Plot } from '@/core/plots/plot';
 import type { Language, Settings, UnitSystem } from '@/core/settings/settings';
 
@@ -88,7 +89,7 @@ export function parseAreaFields(texts: string[], settings: EntrySettings): AreaF
   const errors = results.map((result) => (typeof result === 'number' ? null : result));
   if (!results.every((result) => typeof result === 'number')) return { errors, area: null };
 
-  const areaSqM = results.reduce((total, fieldAreaSqM) => total + fieldAreaSqM, 0);
+  const areaSqM = sumNumbers(results);
   if (areaSqM === 0) return { errors, area: { areaSqM: null, areaEntry: null } };
   const parts = getEntryParts(areaSqM, unitSystem);
   return { errors, area: { areaSqM, areaEntry: { unitSystem, parts } } };

@@ -1,3 +1,5 @@
+import { sumNumbers } from '@/core/numbers/sumNumbers';
+
 import { BackupError } from './BackupError';
 import { InsufficientSpaceError } from './InsufficientSpaceError';
 
@@ -15,7 +17,7 @@ interface ContentSize {
 }
 
 export function sumSizeBytes(files: { sizeBytes: number }[]): number {
-  return files.reduce((totalBytes, file) => totalBytes + file.sizeBytes, 0);
+  return sumNumbers(files.map((file) => file.sizeBytes));
 }
 
 export function assertSizeLimit(name: string, sizeBytes: number, limitBytes: number): void {

@@ -6,10 +6,10 @@ import type { Coordinates } from '@/core/geo/coordinates';
  * - `start`: the route starts at this stop.
  * - `unreachable`: no road connects this stop to the route, which skips it.
  */
-export type RouteLegKind = 'road' | 'estimate' | 'start' | 'unreachable';
+export const ROUTE_LEG_KINDS = ['road', 'estimate', 'start', 'unreachable'] as const;
 
 export interface RouteLeg {
-  kind: RouteLegKind;
+  kind: (typeof ROUTE_LEG_KINDS)[number];
   /** Null unless `kind` is `road`. */
   durationS: number | null;
   /** 0 when `kind` is `start` or `unreachable`. */

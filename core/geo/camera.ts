@@ -1,4 +1,5 @@
 import type { MapRegion } from '@/core/dependencies/map';
+import { clampNumber } from '@/core/numbers/clampNumber';
 
 import type { Coordinates } from './coordinates';
 import { getDistanceM } from './getDistanceM';
@@ -19,7 +20,7 @@ export interface Camera extends Point {
 }
 
 function clampWorldSize(worldSize: number): number {
-  return Math.min(Math.max(worldSize, TILE_SIZE), MAX_WORLD_SIZE);
+  return clampNumber(worldSize, TILE_SIZE, MAX_WORLD_SIZE);
 }
 
 /** Returns the shorter offset, which can cross the antimeridian. */
@@ -73,7 +74,7 @@ export function getMetresPerPixel(camera: Camera): number {
 export function panCamera({ x, y, worldSize }: Camera, offset: Point): Camera {
   return {
     x: x - offset.x / worldSize,
-    y: Math.min(Math.max(y - offset.y / worldSize, 0), 1),
+    y: clampNumber(y - offset.y / worldSize, 0, 1),
     worldSize,
   };
 }

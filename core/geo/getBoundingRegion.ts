@@ -1,4 +1,5 @@
 import type { MapRegion } from '@/core/dependencies/map';
+import { clampNumber } from '@/core/numbers/clampNumber';
 
 import type { Coordinates } from './coordinates';
 import { clampLatitude, wrapLongitude } from './mercator';
@@ -30,7 +31,7 @@ function getLongitudeExtent(longitudes: number[]): Extent {
 }
 
 function padSpan({ span }: Extent): number {
-  return Math.min(Math.max(span * PADDING_FACTOR, MIN_SPAN_DEGREES), MAX_SPAN_DEGREES);
+  return clampNumber(span * PADDING_FACTOR, MIN_SPAN_DEGREES, MAX_SPAN_DEGREES);
 }
 
 /** Returns a padded region around `points`, or a wide view of Asia when there are none. */

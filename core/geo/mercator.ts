@@ -1,3 +1,5 @@
+import { clampNumber } from '@/core/numbers/clampNumber';
+
 import type { Coordinates } from './coordinates';
 
 /** The Web Mercator square ends at this latitude. */
@@ -10,7 +12,7 @@ export interface Point {
 }
 
 export function clampLatitude(lat: number): number {
-  return Math.min(Math.max(lat, -MAX_LATITUDE), MAX_LATITUDE);
+  return clampNumber(lat, -MAX_LATITUDE, MAX_LATITUDE);
 }
 
 /** Returns the same meridian as a longitude from -180 to 180. */

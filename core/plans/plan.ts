@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { ROUTE_LEG_KINDS } from '@/core/dependencies/routingService';
 import { latitudeSchema, longitudeSchema } from '@/core/geo/coordinates';
 
 export const MAX_STOP_COUNT = 25;
@@ -30,7 +31,7 @@ export const planStopSchema = z.object({
   plotId: z.string().min(1),
   /** Ascending within a plan. A removed stop leaves a gap. */
   order: z.int().nonnegative(),
-  legKind: z.enum(['road', 'estimate', 'start', 'unreachable']).nullable(),
+  legKind: z.enum(ROUTE_LEG_KINDS).nullable(),
   legDurationS: z.number().nonnegative().nullable(),
   legDistanceM: z.number().nonnegative().nullable(),
   snapDistanceM: z.number().nonnegative().nullable(),

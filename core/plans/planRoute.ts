@@ -3,6 +3,7 @@ import { decode } from '@mapbox/polyline';
 import type { MapPolyline } from '@/core/dependencies/map';
 import type { RouteLeg } from '@/core/dependencies/routingService';
 import type { Coordinates } from '@/core/geo/coordinates';
+import { sumNumbers } from '@/core/numbers/sumNumbers';
 
 export interface PlanRoute {
   /** The position that the route was requested from. A leg of kind `start` overrides it. */
@@ -19,12 +20,11 @@ export function isEstimate(route: PlanRoute): boolean {
 /** Returns null when no leg has a driving time. */
 export function getTotalDurationS(route: PlanRoute): number | null {
   const durationsS = route.legs.flatMap((leg) => leg.durationS ?? []);
-  if (durationsS.length === 0) return null;
-  return durationsS.reduce((totalS, durationS) => totalS + durationS);
+  return durationsS.length === 0 ? null : sumNumbers(durationsS);
 }
 
 export function getTotalDistanceM(route: PlanRoute): number {
-  return route.legs.reduce((totalM, leg) => totalM + leg.distanceM, 0);
+  return sumNumbers(route.legs.map((leg) => leg.distanceM));
 }
 
 /** Returns null when the route has nothing to connect, such as one stop without an origin. */

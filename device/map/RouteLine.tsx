@@ -7,6 +7,7 @@ import type { MapPolyline } from '@/core/dependencies/map';
 import { type Camera, getMetresPerPixel } from '@/core/geo/camera';
 import type { Coordinates } from '@/core/geo/coordinates';
 import { getDistanceM } from '@/core/geo/getDistanceM';
+import { sumNumbers } from '@/core/numbers/sumNumbers';
 
 import { convertToLatLng } from './conversions';
 
@@ -20,9 +21,7 @@ interface RouteLineProps {
 }
 
 function getLengthM(points: Coordinates[]): number {
-  return points
-    .slice(1)
-    .reduce((lengthM, point, index) => lengthM + getDistanceM(points[index]!, point), 0);
+  return sumNumbers(points.slice(1).map((point, index) => getDistanceM(points[index]!, point)));
 }
 
 /** The Google map measures dashes in metres on iOS, and in physical pixels on Android. */
