@@ -1,7 +1,7 @@
 import { create, type AxiosInstance, type CreateAxiosDefaults } from 'axios';
 
 /** The members of a fetch `Response` that axios reads. */
-export type HttpResponse = Pick<Response, 'status' | 'headers' | 'text'>;
+type HttpResponse = Pick<Response, 'status' | 'headers' | 'text'>;
 
 /** `expo/fetch` on a phone. React Native's XHR-based fetch cannot stop at a redirect. */
 export type HttpFetch = (url: string, init: RequestInit) => Promise<HttpResponse>;

@@ -1,8 +1,8 @@
 import { isWebUrl } from '@/core/links/urlComponents';
 
 /** `URL` rewrites every IPv4 notation as dotted decimal, so no IP address ends in such a label. */
-const DOMAIN_NAME_PATTERN = /^([a-z\d-]+\.)+[a-z][a-z\d-]+$/;
-const LOCAL_NAME_PATTERN =
+const DOMAIN_NAME_REGEX = /^([a-z\d-]+\.)+[a-z][a-z\d-]+$/;
+const LOCAL_NAME_REGEX =
   /\.(arpa|corp|home|internal|intranet|lan|local|localdomain|localhost|private|test)$/;
 
 /**
@@ -11,7 +11,7 @@ const LOCAL_NAME_PATTERN =
  */
 export function getSafeRequestUrl(url: URL): string | null {
   const { hostname, port, pathname, search } = url;
-  const isPublicHost = DOMAIN_NAME_PATTERN.test(hostname) && !LOCAL_NAME_PATTERN.test(hostname);
+  const isPublicHost = DOMAIN_NAME_REGEX.test(hostname) && !LOCAL_NAME_REGEX.test(hostname);
   if (!isWebUrl(url) || !isPublicHost || port !== '') return null;
   return `https://${hostname}${pathname}${search}`;
 }

@@ -13,7 +13,7 @@ async function copyDocument(
 ): Promise<void> {
   const freeSpaceBytes = Paths.availableDiskSpace;
   if (size > freeSpaceBytes) {
-    throw new StorageFullError(`The copy needs ${size} bytes, but ${freeSpaceBytes} are free`);
+    throw new StorageFullError(`freeSpaceBytes must be >= ${size}, got ${freeSpaceBytes}`);
   }
   await new File(uri).copy(targetFile);
 }

@@ -20,7 +20,7 @@ const ENGLISH_REGION_ALIASES: TextByCode = { AE: 'UAE', US: 'USA' };
 const UNIQUE_SIGN_CURRENCIES = 'THB RUB KRW LAK KHR KZT UAH GEL AZN MNT TRY NGN CRC PYG'.split(' ');
 /** CLDR has "$" for Traditional Chinese, which means HKD to a reader in Hong Kong. */
 const SYMBOL_OVERRIDES: TextByCode = { TWD: 'NT$' };
-const CURRENCY_SIGN = /\p{Sc}/u;
+const CURRENCY_SIGN_REGEX = /\p{Sc}/u;
 
 function readJson<Content>(modulePath: string): Content {
   return JSON.parse(readFileSync(require.resolve(modulePath), 'utf8')) as Content;
@@ -97,7 +97,7 @@ function buildLocaleData(language: Language, regions: string[], codes: string[])
     const english = englishCurrencies[code];
     if (UNIQUE_SIGN_CURRENCIES.includes(code)) return english?.['symbol-alt-narrow'];
     return [SYMBOL_OVERRIDES[code], currencies[code]?.symbol, english?.symbol].find(
-      (symbol) => symbol !== undefined && CURRENCY_SIGN.test(symbol),
+      (symbol) => symbol !== undefined && CURRENCY_SIGN_REGEX.test(symbol),
     );
   }
 

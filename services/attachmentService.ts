@@ -29,7 +29,7 @@ async function attachImages(
 ): Promise<void> {
   if (plotId === null) {
     const form = (await formRepository.listForms(sql)).find(({ id }) => id === formId);
-    if (!form) throw new Error(`no unfinished form has formId ${formId}`);
+    if (!form) throw new Error(`No unfinished form has formId ${formId}`);
     await formRepository.upsertForm(sql, { ...form, images: [...form.images, ...images] });
   } else if (kind === 'deedScan') {
     await deedScanRepository.appendDeedScans(sql, plotId, images);

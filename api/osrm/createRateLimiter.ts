@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 
 /**
  * Returns a function that resolves for one caller every `intervalMs`, in call order. It rejects
- * for an aborted caller, which then delays nobody.
+ * for an aborted caller, which then does not delay the next one.
  */
 export function createRateLimiter(intervalMs: number): (signal: AbortSignal) => Promise<void> {
   const mutex = new Mutex();

@@ -26,7 +26,7 @@ interface TableResponse {
   durations: (number | null)[][];
 }
 
-const ENCODED_POLYLINE_PATTERN = /^[?-~]+$/;
+const ENCODED_POLYLINE_REGEX = /^[?-~]+$/;
 
 const measureSchema = z.number().nonnegative();
 const waypointSchema = z.object({ distance: measureSchema });
@@ -37,7 +37,7 @@ export const responseCodeSchema = z.object({ code: z.string() });
 function createRouteSchema(coordinateCount: number): z.ZodType<OsrmRoute> {
   const legSchema = z.object({ duration: measureSchema, distance: measureSchema });
   return z.object({
-    geometry: z.string().regex(ENCODED_POLYLINE_PATTERN),
+    geometry: z.string().regex(ENCODED_POLYLINE_REGEX),
     legs: z.array(legSchema).length(coordinateCount - 1),
   });
 }

@@ -15,11 +15,12 @@ const MAX_AREA_SQ_M = 1e10;
 const ENTRY_FRACTION_DIGITS = 4;
 const INTEGER_UNITS: AreaUnit[] = ['rai', 'ngan'];
 /** "2-1-50" as on a deed, with any dash, and with or without its unit. */
-const THAI_TRIPLE = /^(\d+) ?[\p{Pd}−] ?(\d) ?[\p{Pd}−] ?(\d{1,3}(?:[.,]\d+)?) ?(?:ไร่|rai)?$/iu;
-const SEVERAL_UNITS = /\d ?\p{L}\D*\d ?\p{L}/u;
+const THAI_TRIPLE_REGEX =
+  /^(\d+) ?[\p{Pd}−] ?(\d) ?[\p{Pd}−] ?(\d{1,3}(?:[.,]\d+)?) ?(?:ไร่|rai)?$/iu;
+const SEVERAL_UNITS_REGEX = /\d ?\p{L}\D*\d ?\p{L}/u;
 
-export type AreaError = 'notNumber' | 'notInteger' | 'tooLarge';
-export type PlotArea = Pick<Plot, 'areaSqM' | 'areaEntry'>;
+type AreaError = 'notNumber' | 'notInteger' | 'tooLarge';
+type PlotArea = Pick<Plot, 'areaSqM' | 'areaEntry'>;
 export type EntrySettings = Pick<Settings, 'language' | 'unitSystem'>;
 
 export interface AreaFieldsResult {
@@ -71,9 +72,11 @@ export function formatAreaFields(
 /** Spreads a whole area in one field, such as "2-1-50" or "2 ไร่ 1 งาน", over all the fields. */
 export function expandWholeArea(texts: string[], settings: EntrySettings): string[] {
   for (const text of texts.map(normaliseDigits)) {
-    const triple = settings.unitSystem === 'thai' && THAI_TRIPLE.exec(text.trim());
+    const triple = settings.unitSystem === 'thai' && THAI_TRIPLE_REGEX.exec(text.trim());
     if (triple) return triple.slice(1);
-    const areaSqM = SEVERAL_UNITS.test(text) ? parseAreaWithUnits(text, settings.language) : null;
+    const areaSqM = SEVERAL_UNITS_REGEX.test(text)
+      ? parseAreaWithUnits(text, settings.language)
+      : null;
     if (areaSqM !== null) return formatAreaFields(areaSqM, settings);
   }
   return texts;

@@ -17,7 +17,7 @@ export const SQ_M_PER_UNIT = {
 
 export type AreaUnit = keyof typeof SQ_M_PER_UNIT;
 
-export type PriceUnit = Exclude<AreaUnit, 'ngan'>;
+type PriceUnit = Exclude<AreaUnit, 'ngan'>;
 
 interface SystemUnits {
   /** One input field each, largest first. */

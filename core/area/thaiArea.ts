@@ -1,6 +1,6 @@
 import { SQ_M_PER_UNIT } from './areaUnits';
 
-export interface ThaiArea {
+interface ThaiArea {
   rai: number;
   ngan: number;
   wah: number;

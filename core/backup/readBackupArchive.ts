@@ -10,9 +10,9 @@ import type { ByteSource } from './zip/readChunks';
 import { readZipEntry } from './zip/readZipEntry';
 
 /** What macOS and Windows add to a directory that is opened or zipped again. */
-const SYSTEM_FILE_PATTERN = /(^|\/)(__MACOSX\/|\._|\.DS_Store$|Thumbs\.db$|desktop\.ini$)/;
+const SYSTEM_FILE_REGEX = /(^|\/)(__MACOSX\/|\._|\.DS_Store$|Thumbs\.db$|desktop\.ini$)/;
 /** An absolute path, a drive letter or a `..` segment. */
-const PATH_TRAVERSAL_PATTERN = /^\/|^[a-z]:|(^|\/)\.\.(\/|$)/i;
+const PATH_TRAVERSAL_REGEX = /^\/|^[a-z]:|(^|\/)\.\.(\/|$)/i;
 
 export interface BackupArchive {
   document: BackupDocument;
@@ -22,7 +22,7 @@ export interface BackupArchive {
 }
 
 function isContentEntry({ path }: ZipEntry): boolean {
-  return !path.endsWith('/') && !SYSTEM_FILE_PATTERN.test(path);
+  return !path.endsWith('/') && !SYSTEM_FILE_REGEX.test(path);
 }
 
 function isInImageDirectory(filePath: string): boolean {
@@ -47,7 +47,7 @@ function indexImageEntries(entries: ZipEntry[], rootPrefix: string): Map<string,
 }
 
 function assertNoPathTraversal({ path }: ZipEntry): void {
-  if (!PATH_TRAVERSAL_PATTERN.test(path)) return;
+  if (!PATH_TRAVERSAL_REGEX.test(path)) return;
   throw new BackupError('unexpectedPath', `path must stay inside the archive, got ${path}`);
 }
 

@@ -13,7 +13,7 @@ const imageFileSchema = z.object({
   filePath: z.string().min(1),
 });
 
-export const importedImageSchema = imageFileSchema.extend({
+const importedImageSchema = imageFileSchema.extend({
   width: z.int().positive(),
   height: z.int().positive(),
   takenAt: z.iso.datetime(),

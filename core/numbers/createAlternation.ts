@@ -1,4 +1,4 @@
-const SPACED_SCRIPT_LETTER = /[a-zа-яё]/;
+const SPACED_SCRIPT_LETTER_REGEX = /[a-zа-яё]/;
 
 /**
  * Returns the source of a regular expression that matches the longest of the lower-case `terms`.
@@ -12,9 +12,9 @@ export function createAlternation(terms: Iterable<string>): string {
 }
 
 function createTermPattern(term: string): string {
-  const letter = SPACED_SCRIPT_LETTER.source;
-  const startBoundary = SPACED_SCRIPT_LETTER.test(term.charAt(0)) ? `(?<!${letter})` : '';
-  const endBoundary = SPACED_SCRIPT_LETTER.test(term.slice(-1)) ? `(?!${letter})` : '';
+  const letter = SPACED_SCRIPT_LETTER_REGEX.source;
+  const startBoundary = SPACED_SCRIPT_LETTER_REGEX.test(term.charAt(0)) ? `(?<!${letter})` : '';
+  const endBoundary = SPACED_SCRIPT_LETTER_REGEX.test(term.slice(-1)) ? `(?!${letter})` : '';
   return startBoundary + escapeRegex(term) + endBoundary;
 }
 

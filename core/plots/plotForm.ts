@@ -36,7 +36,7 @@ export const plotValuesSchema = plotSchema
 
 export type PlotValues = z.infer<typeof plotValuesSchema>;
 
-export interface PriceFieldResult {
+interface PriceFieldResult {
   error: 'invalid' | 'currencyMismatch' | 'missingArea' | null;
   /** The total price. */
   price: number | null;

@@ -12,16 +12,16 @@ export interface SearchDocument {
 export type SearchIndex = Map<string, string>;
 
 // Latin and Cyrillic accents, and the zero-width spaces between the words of Thai web text.
-const IGNORED_CHARACTERS = /[\u0300-\u036f\u200b-\u200d\u2060\ufeff]/g;
+const IGNORED_CHARACTERS_REGEX = /[\u0300-\u036f\u200b-\u200d\u2060\ufeff]/g;
 // A phone number matches with or without its hyphens.
-const HYPHEN_BETWEEN_DIGITS = /(\d)-(?=\d)/g;
+const HYPHEN_BETWEEN_DIGITS_REGEX = /(\d)-(?=\d)/g;
 
 function normaliseSearchText(text: string): string {
   return normaliseDigits(text)
     .normalize('NFKD')
     .toLowerCase()
-    .replace(IGNORED_CHARACTERS, '')
-    .replace(HYPHEN_BETWEEN_DIGITS, '$1');
+    .replace(IGNORED_CHARACTERS_REGEX, '')
+    .replace(HYPHEN_BETWEEN_DIGITS_REGEX, '$1');
 }
 
 export function buildSearchIndex(documents: SearchDocument[]): SearchIndex {

@@ -6,19 +6,19 @@ export interface SearchableOption {
 }
 
 // Thai vowel and tone marks are outside this range, because they distinguish words.
-const ACCENTS = /[\u0300-\u036f]/g;
-const PUNCTUATION = /[-.,'’()]/g;
+const ACCENTS_REGEX = /[\u0300-\u036f]/g;
+const PUNCTUATION_REGEX = /[-.,'’()]/g;
 // A Japanese keyboard produces hiragana until the word is converted, and most names are katakana.
-const HIRAGANA = /[ぁ-ゖ]/g;
+const HIRAGANA_REGEX = /[ぁ-ゖ]/g;
 const KATAKANA_OFFSET = 0x60;
 
 function normaliseName(text: string): string {
   return text
     .normalize('NFKD')
     .toLowerCase()
-    .replace(ACCENTS, '')
-    .replace(PUNCTUATION, ' ')
-    .replace(HIRAGANA, (kana) => String.fromCharCode(kana.charCodeAt(0) + KATAKANA_OFFSET))
+    .replace(ACCENTS_REGEX, '')
+    .replace(PUNCTUATION_REGEX, ' ')
+    .replace(HIRAGANA_REGEX, (kana) => String.fromCharCode(kana.charCodeAt(0) + KATAKANA_OFFSET))
     .trim();
 }
 

@@ -115,7 +115,7 @@ function parseCentralHeader(header: Uint8Array): { entry: ZipEntry; headerBytes:
 }
 
 /**
- * Reads the central directory. fflate's readers do not serve: `unzipSync` needs the whole archive
+ * Reads the central directory. fflate's readers are unsuitable: `unzipSync` needs the whole archive
  * in memory, and `Unzip` ends a stored entry at the bytes `50 4B 07 08`, which a JPEG can contain.
  */
 export async function listZipEntries(source: ByteSource): Promise<ZipEntry[]> {
