@@ -69,11 +69,16 @@ beforeEach(() => {
 });
 
 describe('map', () => {
-  it('uses the Google provider without its toolbar or recentring', () => {
+  it('uses the Google provider', () => {
+    renderReadyMap();
+
+    expect(getNativeMap()).toHaveProp('provider', 'google');
+  });
+
+  it('disables the native reactions to a marker press', () => {
     renderReadyMap();
 
     expect(getNativeMap().props).toMatchObject({
-      provider: 'google',
       toolbarEnabled: false,
       moveOnMarkerPress: false,
     });

@@ -55,7 +55,7 @@ it('returns an empty list when the user cancels', async () => {
   expect(await photoSource.launchCamera()).toEqual([]);
 });
 
-it('picks several photos from the library', async () => {
+it('returns every photo picked from the library', async () => {
   launchImageLibraryAsync.mockResolvedValue({
     canceled: false,
     assets: [{ uri: 'file:///cache/a.heic' }, { uri: 'file:///cache/b.png' }],
@@ -65,6 +65,13 @@ it('picks several photos from the library', async () => {
     { uri: 'file:///cache/a.heic', exif: null },
     { uri: 'file:///cache/b.png', exif: null },
   ]);
+});
+
+it('allows a multiple selection in the library', async () => {
+  launchImageLibraryAsync.mockResolvedValue(CANCELED_RESULT);
+
+  await photoSource.launchLibrary();
+
   expect(launchImageLibraryAsync.mock.lastCall[0].allowsMultipleSelection).toBe(true);
 });
 

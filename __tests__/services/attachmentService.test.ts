@@ -61,7 +61,7 @@ it('keeps the other images when one cannot be decoded', async () => {
 it('treats a truncated JPEG as a full disk and keeps no file', async () => {
   const { device, attachmentService } = await createTestServices({ plots: [{}] });
   const uri = await writeWholeFile(
-    await device.fileStore.openWriter('picker/cut.jpg'),
+    await device.fileStore.openWriter('picker/truncated.jpg'),
     Uint8Array.of(0xff, 0xd8, 0x01),
   );
   jest.spyOn(device.imageEncoder, 'encodeJpeg').mockResolvedValue({ uri, width: 10, height: 10 });
@@ -72,7 +72,7 @@ it('treats a truncated JPEG as a full disk and keeps no file', async () => {
   expect(device.listFilePaths()).toEqual([]);
 });
 
-it('recognises a disk that fills up during the write, whatever the error says', async () => {
+it('recognises a disk that fills up during the write, whatever the error message', async () => {
   const { device, attachmentService } = await createTestServices({ plots: [{}] });
   jest.spyOn(device.fileStore, 'importFile').mockImplementation(async () => {
     jest.spyOn(device.fileStore, 'getFreeSpaceBytes').mockReturnValue(0);

@@ -51,7 +51,7 @@ it('does not move the existing plot that gets the visit', async () => {
   expect(device.listRows('plots')).toMatchObject([{ lat: 18.901 }]);
 });
 
-it('replaces a rough late fix with a better one', async () => {
+it('replaces an inaccurate late fix with a better one', async () => {
   const { device, captureService } = await createTestServices({ plots: [{}] });
   await captureService.attachLateFix('plot-1', { ...LATE_FIX, lat: 19.01, accuracyM: 900 });
 

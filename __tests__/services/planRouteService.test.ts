@@ -83,7 +83,7 @@ describe('orderStops', () => {
 });
 
 describe('refreshRoute', () => {
-  it('stores each leg and the totals, and keeps the order', async () => {
+  async function refreshWithTwoLegs() {
     const { planRouteService, device, fetch, plan } = await createContext();
     const legs = [
       { duration: 600, distance: 5000 },
@@ -96,7 +96,18 @@ describe('refreshRoute', () => {
 
     await planRouteService.refreshRoute(plan, null);
 
+    return device;
+  }
+
+  it('stores the totals', async () => {
+    const device = await refreshWithTwoLegs();
+
     expect(device.listRows('plans')).toMatchObject([{ totalDurationS: 900, totalDistanceM: 7000 }]);
+  });
+
+  it('stores each leg on its stop, in the current order', async () => {
+    const device = await refreshWithTwoLegs();
+
     expect(device.listRows('planStops')).toMatchObject([
       { plotId: 'far', order: 0, legKind: 'start' },
       { plotId: 'near', order: 1, legDurationS: 600, snapDistanceM: 1200 },

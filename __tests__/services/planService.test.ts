@@ -4,7 +4,7 @@ import { StopLimitError } from '@/core/plans/StopLimitError';
 import { createTestServices } from '../support/createTestServices';
 import { createLongPlanSeed, createPlanSeed, NEAR_PLOT } from '../support/plans/planFixtures';
 
-async function createServices(seed = createPlanSeed()) {
+async function createContext(seed = createPlanSeed()) {
   const services = await createTestServices({ seed });
   const loadPlan = async () => (await services.planService.getPlanDetail('plan-1'))!;
   const loadPlotIds = async () => listPlotIds(await loadPlan());
@@ -12,7 +12,7 @@ async function createServices(seed = createPlanSeed()) {
 }
 
 it('creates a plan with its first stops', async () => {
-  const { planService } = await createServices();
+  const { planService } = await createContext();
 
   const planId = await planService.addPlan({ name: "O'Neil; --", plannedFor: null }, ['near']);
 
@@ -22,18 +22,25 @@ it('creates a plan with its first stops', async () => {
   });
 });
 
-it('deletes a plan with its stops and keeps the plots', async () => {
-  const { planService, device } = await createServices();
+it('deletes a plan with its stops', async () => {
+  const { planService, device } = await createContext();
 
   await planService.deletePlan('plan-1');
 
   expect(await planService.getPlanDetail('plan-1')).toBeNull();
   expect(device.listRows('planStops')).toEqual([]);
+});
+
+it('keeps the plots of a deleted plan', async () => {
+  const { planService, device } = await createContext();
+
+  await planService.deletePlan('plan-1');
+
   expect(device.listRows('plots')).toHaveLength(4);
 });
 
 it('lists only the plans that contain a plot', async () => {
-  const { planService } = await createServices();
+  const { planService } = await createContext();
   await planService.addPlan({ name: 'Plan B', plannedFor: null }, ['far']);
 
   expect(await planService.listPlotPlans('near')).toMatchObject([{ name: 'Plan A' }]);
@@ -41,7 +48,7 @@ it('lists only the plans that contain a plot', async () => {
 
 describe('adding stops', () => {
   it('keeps a plot in a plan once', async () => {
-    const { planService, loadPlotIds } = await createServices(createPlanSeed({ plotIds: ['far'] }));
+    const { planService, loadPlotIds } = await createContext(createPlanSeed({ plotIds: ['far'] }));
 
     await planService.addStops('plan-1', ['near', 'far', 'near']);
 
@@ -49,7 +56,7 @@ describe('adding stops', () => {
   });
 
   it('appends a stop after earlier stops were removed', async () => {
-    const { planService, loadPlotIds } = await createServices();
+    const { planService, loadPlotIds } = await createContext();
     await planService.removeStop('plan-1', 'far');
     await planService.removeStop('plan-1', 'near');
 
@@ -59,7 +66,7 @@ describe('adding stops', () => {
   });
 
   it('accepts a 25th stop', async () => {
-    const { planService, loadPlotIds } = await createServices(createLongPlanSeed(24));
+    const { planService, loadPlotIds } = await createContext(createLongPlanSeed(24));
 
     await planService.addStops('plan-1', ['near']);
 
@@ -67,7 +74,7 @@ describe('adding stops', () => {
   });
 
   it('adds nothing when the result would have 26 stops', async () => {
-    const { planService, loadPlotIds } = await createServices(createLongPlanSeed(24));
+    const { planService, loadPlotIds } = await createContext(createLongPlanSeed(24));
 
     await expect(planService.addStops('plan-1', ['near', 'middle'])).rejects.toThrow(
       StopLimitError,
@@ -79,13 +86,13 @@ describe('adding stops', () => {
 
 describe('stop order', () => {
   it('lists a stop without a location last', async () => {
-    const { loadPlotIds } = await createServices(createPlanSeed({ plotIds: ['unlocated', 'far'] }));
+    const { loadPlotIds } = await createContext(createPlanSeed({ plotIds: ['unlocated', 'far'] }));
 
     expect(await loadPlotIds()).toEqual(['far', 'unlocated']);
   });
 
   it('puts the stops that a new order omits last', async () => {
-    const { planService, loadPlotIds } = await createServices();
+    const { planService, loadPlotIds } = await createContext();
 
     await planService.setStopOrder('plan-1', ['middle']);
 
@@ -101,7 +108,7 @@ it.each([
   'for the plan date %s and a visit at %s, isVisited is %s',
   async (plannedFor, visitedAt, isVisited) => {
     const plots = [{ ...NEAR_PLOT, visits: [{ visitedAt }] }];
-    const { loadPlan } = await createServices(
+    const { loadPlan } = await createContext(
       createPlanSeed({ plannedFor, plotIds: ['near'] }, plots),
     );
 

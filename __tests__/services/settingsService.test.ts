@@ -22,6 +22,8 @@ const STORED_SETTINGS = {
   lastBackupAt: '2026-12-01T00:00:00.000Z',
 };
 
+const INVALID_JSON_TEXTS = ['{"language":', '', 'null', '[]'];
+
 async function createFixture(storedJson?: string) {
   const device = await createTestDevice({ locale: 'th-TH' });
   const store = device.settingsStore;
@@ -67,10 +69,17 @@ describe('loadSettings', () => {
     expect(await loadSettings()).toEqual({ ...STORED_SETTINGS, [key]: expectedValue });
   });
 
-  it.each(['{"language":', '', 'null', '[]'])('uses the defaults and keeps %j', async (text) => {
-    const { store, loadSettings } = await createFixture(text);
+  it.each(INVALID_JSON_TEXTS)('uses the defaults for the stored text %j', async (text) => {
+    const { loadSettings } = await createFixture(text);
 
     expect(await loadSettings()).toEqual(THAI_DEFAULTS);
+  });
+
+  it.each(INVALID_JSON_TEXTS)('does not overwrite the stored text %j', async (text) => {
+    const { store, loadSettings } = await createFixture(text);
+
+    await loadSettings();
+
     expect(await store.readSettings()).toBe(text);
   });
 

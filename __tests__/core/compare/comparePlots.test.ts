@@ -12,7 +12,7 @@ const EMPTY_PLOT = {
 
 type ValueOutline = Partial<PlotSummary> & { text: string | null };
 
-function findBestIndices(sortOrder: SortOrder, outlines: ValueOutline[]) {
+function findBestIndexes(sortOrder: SortOrder, outlines: ValueOutline[]) {
   const values = outlines.map(({ text, ...fields }) => ({
     text,
     plot: { ...EMPTY_PLOT, ...fields },
@@ -34,22 +34,22 @@ it.each([
   ['nothing when all prices are equal', [100, 100, null], []],
   ['nothing when only one plot has a price', [100, null], []],
   ['nothing when no plot has a price', [null, null], []],
-])('marks %s', (_description, prices, expectedIndices) => {
+])('marks %s', (_description, prices, expectedIndexes) => {
   const values = prices.map((price) => createPriceValue(price));
 
-  expect(findBestIndices('price', values)).toEqual(expectedIndices);
+  expect(findBestIndexes('price', values)).toEqual(expectedIndexes);
 });
 
 it.each(['price', 'pricePerArea'] as const)('does not rank %s across currencies', (sortOrder) => {
   const values = [createPriceValue(100), createPriceValue(200), createPriceValue(5, 'USD')];
 
-  expect(findBestIndices(sortOrder, values)).toEqual([]);
+  expect(findBestIndexes(sortOrder, values)).toEqual([]);
 });
 
 it('ignores the currency of a plot without a price', () => {
   const values = [createPriceValue(null, 'USD'), createPriceValue(200), createPriceValue(100)];
 
-  expect(findBestIndices('price', values)).toEqual([2]);
+  expect(findBestIndexes('price', values)).toEqual([2]);
 });
 
 it('marks the highest rating across currencies', () => {
@@ -58,7 +58,7 @@ it('marks the highest rating across currencies', () => {
     { ...createPriceValue(5, 'USD'), averageRating: 4.5, text: '4.5' },
   ];
 
-  expect(findBestIndices('rating', values)).toEqual([1]);
+  expect(findBestIndexes('rating', values)).toEqual([1]);
 });
 
 it('treats distances that are displayed alike as a tie', () => {
@@ -68,5 +68,5 @@ it('treats distances that are displayed alike as a tie', () => {
     { lat: 19, lng: 99, text: '111 km' },
   ];
 
-  expect(findBestIndices('distance', values)).toEqual([0, 1]);
+  expect(findBestIndexes('distance', values)).toEqual([0, 1]);
 });

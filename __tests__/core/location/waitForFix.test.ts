@@ -4,7 +4,7 @@ import { createFixSource } from '../../support/createFixSource';
 
 jest.useFakeTimers();
 
-it('waits past a rough fix for an accurate one', async () => {
+it('waits past an inaccurate fix for an accurate one', async () => {
   const { locationService } = createFixSource();
   const result = waitForFix(locationService, 5000);
 
@@ -14,7 +14,7 @@ it('waits past a rough fix for an accurate one', async () => {
   expect(await result).toMatchObject({ accuracyM: 20 });
 });
 
-it('returns the best rough fix at the timeout', async () => {
+it('returns the most accurate fix at the timeout', async () => {
   const { locationService } = createFixSource();
   const result = waitForFix(locationService, 5000);
 

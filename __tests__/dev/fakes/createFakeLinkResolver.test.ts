@@ -5,7 +5,7 @@ import { createFakeLinkResolver } from '@/dev/fakes/createFakeLinkResolver';
 const SHORT_URL = 'https://maps.app.goo.gl/abc';
 const resolver = createFakeLinkResolver({ isOnline: createObservable(true) });
 
-it('answers with a named place near Chiang Mai', async () => {
+it('resolves to a named place near Chiang Mai', async () => {
   expect(parseMapLink(await resolver.resolve(SHORT_URL))).toEqual({
     kind: 'location',
     lat: expect.closeTo(18.8, 0),
@@ -14,11 +14,11 @@ it('answers with a named place near Chiang Mai', async () => {
   });
 });
 
-it('answers the same link with the same place', async () => {
+it('resolves the same link to the same place', async () => {
   expect(await resolver.resolve(SHORT_URL)).toBe(await resolver.resolve(SHORT_URL));
 });
 
-it('answers another link with another place', async () => {
+it('resolves another link to another place', async () => {
   expect(await resolver.resolve(`${SHORT_URL}d`)).not.toBe(await resolver.resolve(SHORT_URL));
 });
 

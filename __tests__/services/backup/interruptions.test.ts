@@ -1,3 +1,4 @@
+import { interceptSteps } from '@/__tests__/faults/support/interceptSteps';
 import {
   BACKUP_SETTINGS,
   createArchive,
@@ -6,40 +7,14 @@ import {
   TASK_OPTIONS,
 } from '@/__tests__/support/backup/backupHarness';
 import { createSmallSeed } from '@/__tests__/support/backup/createSmallSeed';
+import { createTestDevice } from '@/__tests__/support/createTestDevice';
 import { createTestServices } from '@/__tests__/support/createTestServices';
-
-const FILE_METHOD_PATTERN = /^(list|open|import|read|append|close)/;
-
-/** Also intercepts the readers and writers that `target` opens. */
-function interceptFileCalls(target, onStep) {
-  for (const [name, method] of Object.entries(target)) {
-    if (!FILE_METHOD_PATTERN.test(name)) continue;
-    target[name] = async (...parameters) => {
-      onStep();
-      const result = await method(...parameters);
-      if (name.startsWith('open')) interceptFileCalls(result, onStep);
-      return result;
-    };
-  }
-}
-
-/** Calls `onStep` before each file and SQL call. */
-function interceptSteps({ fileStore, engine }, onStep) {
-  interceptFileCalls(fileStore, onStep);
-  for (const name of ['exec', 'run', 'all']) {
-    const method = engine[name].bind(engine);
-    engine[name] = (...parameters) => {
-      onStep();
-      return method(...parameters);
-    };
-  }
-}
+import { createServices } from '@/services/createServices';
 
 async function prepareBackup() {
-  const { device, backupService } = await createTestServices({ seed: createSmallSeed() });
   return {
-    device,
-    runOperation: (options) => backupService.createBackup(BACKUP_SETTINGS, options),
+    device: await createTestDevice({ seed: createSmallSeed() }),
+    runOperation: (backupService, options) => backupService.createBackup(BACKUP_SETTINGS, options),
   };
 }
 
@@ -48,19 +23,23 @@ async function prepareRestore() {
   const { uri } = await previewArchive(services, await createArchive({ seed: createSmallSeed() }));
   return {
     device: services.device,
-    runOperation: (options) => services.backupService.restoreBackup(uri, options),
+    runOperation: (backupService, options) => backupService.restoreBackup(uri, options),
   };
 }
 
 async function runInterrupted(prepareOperation, interruptedStepIndex, interruptStep) {
   const { device, runOperation } = await prepareOperation();
+  const onStep = jest.fn();
+  const { backupService } = await createServices(interceptSteps(device, onStep));
   const initialState = getDiaryState(device);
   const controller = new AbortController();
   let stepCount = 0;
-  interceptSteps(device, () => stepCount++ === interruptedStepIndex && interruptStep(controller));
+  onStep.mockImplementation(() => {
+    if (stepCount++ === interruptedStepIndex) interruptStep(controller);
+  });
 
   const [{ status }] = await Promise.allSettled([
-    runOperation({ ...TASK_OPTIONS, signal: controller.signal }),
+    runOperation(backupService, { ...TASK_OPTIONS, signal: controller.signal }),
   ]);
   return { status, stepCount, initialState, finalState: getDiaryState(device) };
 }
