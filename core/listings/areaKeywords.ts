@@ -20,7 +20,7 @@ export const BUILDING_LABEL_REGEX = joinRegexes([
   /\b(?:\w*house|home|villa|cabin|barn|shed|shop|garage|bungalow|cottage|buil[dt]\w*|floor|living|interior)\b/,
   /дом|бан[яие]|коттедж|гараж|вилл|строени|постройк|склад|жил[ао]/,
   /建物|延べ?床|床面積|建[築筑]面[積积]|建面|建坪|古家|家屋|倉庫|[仓倉][库庫]|房|[别別]墅|[农農]舍|室[内內]|屋/,
-  /건물|건평|연면적|건축 ?면적|주택|창고|농막|전용|집/,
+  /건물|건평|연면적|건축 ?면적|주택(?! ?[부용]?지(?![하상]))|창고|농막|전용|집/,
 ]);
 
 export const BUILDING_SUFFIX_REGEX = joinRegexes([

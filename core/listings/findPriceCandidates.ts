@@ -3,6 +3,8 @@ import type { Quantity } from './findQuantities';
 import {
   ASKING_LABEL_REGEX,
   ASKING_SUFFIX_REGEX,
+  DEFINITION_SUFFIX_REGEX,
+  OTHER_AMOUNT_DEFINITION_REGEX,
   OTHER_AMOUNT_LABEL_REGEX,
   OTHER_AMOUNT_SUFFIX_REGEX,
   OTHER_RATE_LABEL_REGEX,
@@ -92,8 +94,10 @@ function isMoney({ numeral, value, unit, perUnit, currencies, label }: Quantity)
 }
 
 function isOtherAmount({ label, textAfter, perUnit }: Quantity): boolean {
+  const definition = DEFINITION_SUFFIX_REGEX.exec(textAfter)?.slice(1).find(Boolean) ?? '';
   return (
     OTHER_AMOUNT_LABEL_REGEX.test(label) ||
+    OTHER_AMOUNT_DEFINITION_REGEX.test(definition) ||
     OTHER_AMOUNT_SUFFIX_REGEX.test(textAfter) ||
     (!perUnit && OTHER_RATE_LABEL_REGEX.test(label))
   );

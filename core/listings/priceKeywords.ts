@@ -41,6 +41,19 @@ export const OTHER_AMOUNT_SUFFIX_REGEX = joinRegexes([
   /^\/[^ \d]|^ ?\/ ?(?:mo|y|мес|год|[月年월년])/,
 ]);
 
+/** Captures the words that state what an amount is: "คือราคาประเมิน", "(the deposit)". */
+export const DEFINITION_SUFFIX_REGEX =
+  /^ ?(?:\(([^\d)]+)\)|(?:(?:น[ีั][่้]น?)?(?:คือ|เป็น)|(?:is|was) |(?:[-–—] )?это |は|只?是|[은는] )([^\n.,]+))/;
+
+/** The noun must start the definition: "ต่ำกว่าราคาประเมิน" and "รวมค่าโอน" describe the price. */
+export const OTHER_AMOUNT_DEFINITION_REGEX = joinRegexes([
+  /^(?:แค่|เพียง)?(?:ราคา(?:ประเมิน|ตลาด|เดิม)|(?:เงิน|ยอด|ค่า)(?:มัดจำ|จอง|ดาวน์|จำนอง|เช่า))/,
+  /^(?:(?:just|only|the|an?) )*(?:appraisal|valuation|deposit$|(?:appraised|assessed|market) (?:value|price))/,
+  /^(?:кадастровая|оценочная|рыночная|оценка|задаток|аванс)/,
+  /^(?:(?:固定資産税)?評価額|査定|路線価|手付金|[评評]估[价價]|公告[现現]值|[定订訂]金)/,
+  /^(?:감정가|공시지?가|계약금)/,
+]);
+
 /** A rate whose unit is not an area unit, or is implied: "เดือนละ", "單價", "сотка 90 тыс". */
 export const OTHER_RATE_LABEL_REGEX = joinRegexes([
   /(?<!แ)ละ(?:เพียง|แค่)?$|\b(?:per|each)\b|(?:^| )(?:по|сотк[аи](?: стоит)?)$/,

@@ -73,6 +73,35 @@ describe('parseListingMessage', () => {
     expect(parseListingMessage(text, 'en').price).toBeNull();
   });
 
+  it.each([
+    'แปลง 2 ไร่ 3 ล้าน คือราคาประเมิน',
+    '5 ไร่ ไร่ละ 4 แสนเป็นแค่ราคาประเมินนะครับ',
+    '2 ไร่ 3 ล้านบาท (ราคาประเมิน)',
+    '2 ไร่ 100,000 บาท เป็นเงินมัดจำ',
+    '5 acres, $60,000 (assessed value)',
+    '5 acres. $9,000 per acre is the appraised value.',
+    '10 соток, 600 000 руб — это кадастровая стоимость',
+    '100坪、800万円（評価額）',
+    '300평 평당 50만원은 공시지가입니다',
+    '30亩，每亩5万是评估价',
+  ])('returns no price when the words after an amount define it as another in %s', (text) => {
+    expect(parseListingMessage(text, 'en').price).toBeNull();
+  });
+
+  it.each([
+    '2 ไร่ 3 ล้าน (ต่ำกว่าราคาประเมิน)',
+    '2 ไร่ 3 ล้าน (ราคาประเมิน 4 ล้าน)',
+    '2 ไร่ 3 ล้าน ราคาประเมิน 4 ล้าน',
+    '2 ไร่ 3 ล้าน เป็นราคารวมค่าโอน',
+    '2 rai, 3 million baht (deposit required)',
+  ])('keeps a price that is only followed by a mention of another amount in %s', (text) => {
+    expect(parseListingMessage(text, 'en').price).toBe(3_000_000);
+  });
+
+  it('reads the area of 주택지 as land, although 주택 is a building', () => {
+    expect(parseListingMessage('양평 전원주택지 660㎡', 'ko').areaSqM).toBe(660);
+  });
+
   it('returns no price when a reduced amount omits the unit of the old price', () => {
     expect(parseListingMessage('8 ไร่ จากไร่ละ 400,000 ลดเหลือ 350,000', 'th').price).toBeNull();
   });
