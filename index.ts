@@ -13,7 +13,6 @@ import { clipboard } from '@/device/clipboard';
 import { filePicker } from '@/device/filePicker';
 import { createFileStore } from '@/device/fileStore';
 import { fontScale } from '@/device/fontScale';
-import { getDeviceLocale } from '@/device/getDeviceLocale';
 import { imageEncoder } from '@/device/imageEncoder';
 import { ImageViewer } from '@/device/ImageViewer';
 import { isForeground } from '@/device/isForeground';
@@ -23,6 +22,7 @@ import { GoogleMap } from '@/device/map/GoogleMap';
 import { openSqlConnection } from '@/device/openSqlConnection';
 import { photoSource } from '@/device/photoSource';
 import { readBuildConfig } from '@/device/readBuildConfig';
+import { readDeviceLocale } from '@/device/readDeviceLocale';
 import { createSettingsStore } from '@/device/settingsStore';
 import { systemActions } from '@/device/systemActions';
 import { useReloadAfterActivityRecreation } from '@/device/useReloadAfterActivityRecreation';
@@ -49,7 +49,7 @@ function createDependencies(): Dependencies {
     routingService: createOsrmRoutingService({ fetch, userAgent, baseUrl: osrmBaseUrl }),
     linkResolver: createLinkResolver({ fetch, userAgent }),
     systemActions,
-    deviceLocale: getDeviceLocale(),
+    deviceLocale: readDeviceLocale(),
     isOnline,
     isForeground,
     fontScale,

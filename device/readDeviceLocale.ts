@@ -2,7 +2,7 @@ import { getLocales } from 'expo-localization';
 
 import type { DeviceLocale } from '@/core/dependencies/system';
 
-export function getDeviceLocale(): DeviceLocale {
+export function readDeviceLocale(): DeviceLocale {
   const locales = getLocales();
 
   return {

@@ -1,6 +1,6 @@
 import { getLocales } from 'expo-localization';
 
-import { getDeviceLocale } from '@/device/getDeviceLocale';
+import { readDeviceLocale } from '@/device/readDeviceLocale';
 
 jest.mock('expo-localization', () => ({ getLocales: jest.fn() }));
 
@@ -12,9 +12,9 @@ beforeEach(() => {
 });
 
 it('lists the language tags in order of preference', () => {
-  expect(getDeviceLocale().languageTags).toEqual(['zh-Hant-TW', 'en-US']);
+  expect(readDeviceLocale().languageTags).toEqual(['zh-Hant-TW', 'en-US']);
 });
 
 it('takes the region from the region setting instead of the language tag', () => {
-  expect(getDeviceLocale().regionCode).toBe('TH');
+  expect(readDeviceLocale().regionCode).toBe('TH');
 });
