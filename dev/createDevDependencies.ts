@@ -28,6 +28,7 @@ import { createFakeRoutingService } from './fakes/createFakeRoutingService';
 import { FakeImageViewer } from './fakes/FakeImageViewer';
 import { createOsrmStubFetch } from './fakes/osrmStub/createOsrmStubFetch';
 import { parseDeviceLocale } from './fakes/parseDeviceLocale';
+import { resumeOnPermissionChange } from './fakes/resumeOnPermissionChange';
 import { simulateDatabaseFaults } from './fakes/simulateDatabaseFaults';
 import { limitFileStore, limitSqlConnection } from './fakes/simulateFullStorage';
 import { writeWholeFile } from './fakes/writeWholeFile';
@@ -84,7 +85,11 @@ export async function createDevDependencies(conditions: Conditions): Promise<Dep
     appVersion,
     async openSqlConnection() {
       const connection = await openSqlConnection(`${STORAGE_NAME}.db`);
-      return simulateDatabaseFaults(limitSqlConnection(connection, conditions), conditions);
+      return {
+        ...simulateDatabaseFaults(limitSqlConnection(connection, conditions), conditions),
+        // Relaunches share expo-sqlite's cached connection, which a browser cannot reopen.
+        close: () => Promise.resolve(),
+      };
     },
     fileStore: limitFileStore(platformDependencies.fileStore, conditions),
     // Each locale has its own settings, so that changing it shows that locale's first launch.
@@ -95,7 +100,7 @@ export async function createDevDependencies(conditions: Conditions): Promise<Dep
     routingService: createRoutingService(conditions),
     linkResolver: createFakeLinkResolver({ isOnline }),
     isOnline,
-    isForeground,
+    isForeground: resumeOnPermissionChange(isForeground, conditions),
     generateId: randomUUID,
     MapView: GridMap,
     ImageViewer: FakeImageViewer,

@@ -29,6 +29,28 @@ test('a dev control replaces the diary with the sample', async ({ page }) => {
   await expect(findText('14 plots · 2 drafts')).toBeVisible();
 });
 
+test('the diary opens again after the database was unopenable', async ({ page }) => {
+  const { launchApp, setCondition, findText } = createAppDriver(page);
+  await launchApp('seed=sample');
+  await setCondition('database=unopenable');
+  await findText('Could not open your diary').waitFor();
+
+  await setCondition('database=normal');
+
+  await expect(findText('14 plots · 2 drafts')).toBeVisible();
+});
+
+test('allowing location during a capture gets a fix', async ({ page }) => {
+  const { launchApp, pressButton, setCondition, findText } = createAppDriver(page);
+  await launchApp('location=denied');
+  await pressButton('Quick capture');
+  await findText('Location access is off.').waitFor();
+
+  await setCondition('location=normal');
+
+  await expect(findText('Location found')).toBeVisible();
+});
+
 test('a wide window shows a phone-sized column', async ({ page }) => {
   const { launchApp, phone } = createAppDriver(page);
   await page.setViewportSize({ width: 1400, height: 900 });

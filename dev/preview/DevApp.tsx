@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { DiaryApp } from '@/app/DiaryApp';
 import type { Dependencies } from '@/context/DependenciesContext';
@@ -62,7 +62,11 @@ export function DevApp(): ReactElement {
       {IS_BROWSER && <PreviewStyles fontScale={conditionValues.fontScale} />}
       <DevControls values={conditionValues} isWide={isWide} onSelect={handleSelect} />
       <View id="phone" style={isWide ? styles.phoneColumn : styles.fullWindow}>
-        {dependencies && <DiaryApp dependencies={dependencies} />}
+        {dependencies ? (
+          <DiaryApp dependencies={dependencies} />
+        ) : (
+          <ActivityIndicator size="large" style={StyleSheet.absoluteFill} />
+        )}
       </View>
     </View>
   );
