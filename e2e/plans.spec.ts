@@ -12,6 +12,18 @@ async function dragBy(page: Page, target: Locator, deltaX: number, deltaY: numbe
   await page.mouse.up();
 }
 
+/** Uses the DevTools protocol, because Playwright's touchscreen can only tap. */
+async function dragDownByTouch(page: Page, target: Locator, deltaY: number) {
+  const { x, y } = (await target.boundingBox())!;
+  const session = await page.context().newCDPSession(page);
+  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x, y }] });
+  for (let offsetY = 0; offsetY <= deltaY; offsetY += 8) {
+    const touchPoints = [{ x, y: y + offsetY }];
+    await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
 test('dragging a stop by its number reorders and reroutes the plan', async ({ page }) => {
   const app = createAppDriver(page);
   await app.launchApp('seed=sample');
@@ -20,6 +32,20 @@ test('dragging a stop by its number reorders and reroutes the plan', async ({ pa
   await dragBy(page, app.phone.getByText('1', { exact: true }).first(), 0, 80);
 
   await expect(app.findControl('button', /^Stop 2, Hang Dong meadow, \d+ min/)).toBeVisible();
+});
+
+test.describe('on a touch screen', () => {
+  test.use({ hasTouch: true });
+
+  test('dragging a stop by its number reorders the plan', async ({ page }) => {
+    const app = createAppDriver(page);
+    await app.launchApp('seed=sample');
+    await openPlan(app, /^Second look/);
+
+    await dragDownByTouch(page, app.phone.getByText('1', { exact: true }).first(), 80);
+
+    await expect(app.findControl('button', /^Stop 2, Hang Dong meadow/)).toBeVisible();
+  });
 });
 
 test('swiping a plan row and confirming removes the plot from the plan', async ({ page }) => {

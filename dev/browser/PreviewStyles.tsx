@@ -14,10 +14,13 @@ const TEXT_SELECTOR = '[dir=auto]:not(input, textarea, [style*=material-communit
 // Under `display: none` every row measures 0, so FlashList mounts all of them.
 const COVERED_SCREEN_SELECTOR =
   '[style*="display: none"]:is([aria-hidden=true], :has(> [aria-hidden=true]))';
+// A stop's grip icon and number. A browser cancels a touch that could scroll, which ends the drag.
+const STOP_HANDLE_SELECTOR =
+  '[aria-hidden=true]:has(> [style*=material-community]:first-child + div > [dir=auto])';
 
 /**
- * Makes a browser do what a phone does: scale text, grow a multiline input with its text, and keep
- * the layout of a covered screen.
+ * Makes a browser do what a phone does: scale text, grow a multiline input with its text, keep the
+ * layout of a covered screen, and drag a stop by touch.
  */
 export function PreviewStyles({ fontScale }: PreviewStylesProps): ReactElement {
   return (
@@ -34,6 +37,7 @@ export function PreviewStyles({ fontScale }: PreviewStylesProps): ReactElement {
       }
       #phone textarea { field-sizing: content; }
       #phone ${COVERED_SCREEN_SELECTOR} { display: flex !important; visibility: hidden; }
+      #phone ${STOP_HANDLE_SELECTOR} { touch-action: none; }
       .__expo_fast_refresh { display: none !important; }
       #phone * { scrollbar-width: none; }
     `}</style>
