@@ -18,6 +18,7 @@ export function TextField({
   label,
   kind = 'line',
   isInvalid,
+  selectTextOnFocus = false,
   onBlur,
   style,
   ...inputProps
@@ -36,6 +37,8 @@ export function TextField({
         multiline={kind !== 'number'}
         inputMode={kind === 'number' ? 'decimal' : 'text'}
         submitBehavior={kind === 'paragraph' ? 'newline' : 'blurAndSubmit'}
+        // Android would select all the text again when the focused field grows by a line.
+        selectTextOnFocus={selectTextOnFocus && !isFocused}
         {...inputProps}
         onFocus={() => setIsFocused(true)}
         onBlur={handleBlur}

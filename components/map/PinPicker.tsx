@@ -1,10 +1,9 @@
-import { type ReactElement, useEffect, useLayoutEffect } from 'react';
-import { BackHandler, Keyboard } from 'react-native';
-import { Portal } from 'react-native-paper';
+import { type ReactElement, useEffect } from 'react';
+import { BackHandler } from 'react-native';
 
 import type { Coordinates } from '@/core/geo/coordinates';
 
-import { useHiddenScreens } from '../overlays/OverlayHost';
+import { OverlayPortal } from '../overlays/OverlayHost';
 import { PinPickerContent } from './picker/PinPickerContent';
 import { useStartRegion } from './picker/useStartRegion';
 
@@ -19,10 +18,6 @@ interface PinPickerProps {
 /** A full-screen map for placing a pin. Open for as long as it is mounted. */
 export function PinPicker({ initialPin, onConfirm, onClose }: PinPickerProps): ReactElement {
   const startRegion = useStartRegion(initialPin);
-  useHiddenScreens();
-
-  // A field of the screen underneath can have the focus.
-  useLayoutEffect(() => Keyboard.dismiss(), []);
 
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -33,13 +28,13 @@ export function PinPicker({ initialPin, onConfirm, onClose }: PinPickerProps): R
   }, [onClose]);
 
   return (
-    <Portal>
+    <OverlayPortal>
       <PinPickerContent
         initialPin={initialPin}
         startRegion={startRegion}
         onConfirm={onConfirm}
         onClose={onClose}
       />
-    </Portal>
+    </OverlayPortal>
   );
 }

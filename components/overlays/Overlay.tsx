@@ -1,15 +1,15 @@
-import { type ReactElement, type ReactNode, useLayoutEffect } from 'react';
+import { type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { Modal, Portal } from 'react-native-paper';
+import { Modal } from 'react-native-paper';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '@/constants/layout';
 import { useDiaryTheme } from '@/context/ThemeContext';
 
-import { useHiddenScreens } from './OverlayHost';
+import { OverlayPortal } from './OverlayHost';
 
 const ENTER_ANIMATION = FadeInDown.duration(160);
 
@@ -38,12 +38,8 @@ export function Overlay({
   const maxHeight =
     frame.height - insets.top - Math.max(insets.bottom, keyboardHeight) - 2 * SPACING.xl;
 
-  useHiddenScreens();
-  // A field of the screen underneath can have the focus.
-  useLayoutEffect(() => Keyboard.dismiss(), []);
-
   return (
-    <Portal>
+    <OverlayPortal>
       <Modal
         visible
         onDismiss={onClose}
@@ -60,7 +56,7 @@ export function Overlay({
           {children}
         </Animated.View>
       </Modal>
-    </Portal>
+    </OverlayPortal>
   );
 }
 

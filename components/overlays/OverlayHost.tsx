@@ -6,9 +6,10 @@ import {
   type SetStateAction,
   useContext,
   useEffect,
+  useLayoutEffect,
   useState,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
 const SetOverlayCountContext = createContext<Dispatch<SetStateAction<number>>>(() => {});
@@ -27,13 +28,22 @@ export function OverlayHost({ children }: PropsWithChildren): ReactElement {
   );
 }
 
-/** Hides the screens from screen readers for as long as the calling overlay is mounted. */
-export function useHiddenScreens(): void {
+/**
+ * Renders `children` above the screens. A text field's state must be inside `children`: a portal
+ * receives props one render late, so `TextInput` would first write its previous value back.
+ */
+export function OverlayPortal({ children }: PropsWithChildren): ReactElement {
   const setOverlayCount = useContext(SetOverlayCountContext);
+
+  // A field of the screen underneath can have the focus.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+
   useEffect(() => {
     setOverlayCount((count) => count + 1);
     return () => setOverlayCount((count) => count - 1);
   }, [setOverlayCount]);
+
+  return <Portal>{children}</Portal>;
 }
 
 const styles = StyleSheet.create({

@@ -19,8 +19,7 @@ interface ListOption extends SearchableOption {
   detail: string;
 }
 
-interface SearchableListSheetProps {
-  title: string;
+interface SearchableListProps {
   options: ListOption[];
   selectedCode: string;
   /** Not called when the user picks the selected option again. */
@@ -28,14 +27,28 @@ interface SearchableListSheetProps {
   onClose: () => void;
 }
 
+interface SearchableListSheetProps extends SearchableListProps {
+  title: string;
+}
+
 /** A single choice from a long list. The selected option comes first. */
 export function SearchableListSheet({
   title,
+  ...listProps
+}: SearchableListSheetProps): ReactElement {
+  return (
+    <BottomSheet title={title} onClose={listProps.onClose}>
+      <SearchableList {...listProps} />
+    </BottomSheet>
+  );
+}
+
+function SearchableList({
   options,
   selectedCode,
   onChange,
   onClose,
-}: SearchableListSheetProps): ReactElement {
+}: SearchableListProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useDiaryTheme();
   const frame = useSafeAreaFrame();
@@ -57,7 +70,7 @@ export function SearchableListSheet({
   }
 
   return (
-    <BottomSheet title={title} onClose={onClose}>
+    <>
       <View style={[styles.searchBar, { backgroundColor: colors.background }]}>
         <SearchField
           label={t('optionList.search')}
@@ -94,7 +107,7 @@ export function SearchableListSheet({
           keyboardShouldPersistTaps="handled"
         />
       </View>
-    </BottomSheet>
+    </>
   );
 }
 

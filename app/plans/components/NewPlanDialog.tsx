@@ -7,7 +7,8 @@ import { useServices } from '@/context/ServicesContext';
 import type { LocalDate } from '@/core/calendar/localDate';
 import type { PlanDetail } from '@/core/plans/planDetail';
 
-import { PlanNameDialog } from './PlanNameDialog';
+import { PlanNameForm } from './PlanNameForm';
+import { Dialog } from '@/components/overlays/Dialog';
 
 interface NewPlanDialogProps {
   /** The existing plans, whose names the default name avoids. */
@@ -40,14 +41,15 @@ export function NewPlanDialog({
   }
 
   return (
-    <PlanNameDialog
-      title={t('plan.new')}
-      initialName={getDefaultName(t, plans)}
-      saveLabel={t('plan.create')}
-      onSave={handleSave}
-      onClose={onClose}
-    >
-      <DateField date={plannedFor} onChange={setPlannedFor} />
-    </PlanNameDialog>
+    <Dialog title={t('plan.new')} onClose={onClose}>
+      <PlanNameForm
+        initialName={getDefaultName(t, plans)}
+        saveLabel={t('plan.create')}
+        onSave={handleSave}
+        onClose={onClose}
+      >
+        <DateField date={plannedFor} onChange={setPlannedFor} />
+      </PlanNameForm>
+    </Dialog>
   );
 }

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '@/context/ServicesContext';
 import type { PlanDetail } from '@/core/plans/planDetail';
 
-import { PlanNameDialog } from './PlanNameDialog';
+import { PlanNameForm } from './PlanNameForm';
+import { Dialog } from '@/components/overlays/Dialog';
 
 interface RenamePlanDialogProps {
   plan: PlanDetail;
@@ -15,12 +16,13 @@ export function RenamePlanDialog({ plan, onClose }: RenamePlanDialogProps): Reac
   const { t } = useTranslation();
   const { planService } = useServices();
   return (
-    <PlanNameDialog
-      title={t('plan.rename')}
-      initialName={plan.name}
-      saveLabel={t('actions.save')}
-      onSave={(name) => planService.updatePlan(plan.id, { name })}
-      onClose={onClose}
-    />
+    <Dialog title={t('plan.rename')} onClose={onClose}>
+      <PlanNameForm
+        initialName={plan.name}
+        saveLabel={t('actions.save')}
+        onSave={(name) => planService.updatePlan(plan.id, { name })}
+        onClose={onClose}
+      />
+    </Dialog>
   );
 }

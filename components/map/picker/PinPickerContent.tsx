@@ -27,7 +27,6 @@ interface PinPickerContentProps {
   onClose: () => void;
 }
 
-/** Holds the state inside the portal, where the field's value updates in the same render. */
 export function PinPickerContent({
   initialPin,
   startRegion,

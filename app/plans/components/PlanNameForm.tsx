@@ -5,14 +5,12 @@ import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
 import { FieldMessage } from '@/components/fields/FieldMessage';
 import { TextField } from '@/components/fields/TextField';
-import { Dialog } from '@/components/overlays/Dialog';
 import { useDependencies } from '@/context/DependenciesContext';
 import { trimToNull } from '@/core/text/trimToNull';
 import { useAction } from '@/hooks/useAction';
 import { getSaveErrorMessage } from '@/locales/errorMessages';
 
-interface PlanNameDialogProps {
-  title: string;
+interface PlanNameFormProps {
   /** Also the name that is saved when the field is blank. */
   initialName: string;
   saveLabel: string;
@@ -23,14 +21,14 @@ interface PlanNameDialogProps {
   children?: ReactNode;
 }
 
-export function PlanNameDialog({
-  title,
+/** The body of a dialog that names a plan. */
+export function PlanNameForm({
   initialName,
   saveLabel,
   onSave,
   onClose,
   children,
-}: PlanNameDialogProps): ReactElement {
+}: PlanNameFormProps): ReactElement {
   const { t } = useTranslation();
   const { systemActions } = useDependencies();
   const [name, setName] = useState(initialName);
@@ -48,7 +46,7 @@ export function PlanNameDialog({
   });
 
   return (
-    <Dialog title={title} onClose={onClose}>
+    <>
       <TextField
         label={t('plan.name')}
         value={name}
@@ -63,6 +61,6 @@ export function PlanNameDialog({
         <Button variant="outlined" label={t('actions.cancel')} onPress={onClose} />
         <Button label={saveLabel} isBusy={saveAction.isPending} onPress={saveAction.run} />
       </ButtonRow>
-    </Dialog>
+    </>
   );
 }
