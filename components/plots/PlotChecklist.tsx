@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
 import type { PlotSummary } from '@/core/plots/plot';
@@ -25,6 +25,12 @@ export function PlotChecklist({ plots, selectedIds, onToggle }: PlotChecklistPro
   const [searchText, setSearchText] = useState('');
   const matchingPlots = usePlotSearch(plots, searchText);
 
+  function handleToggle(plotId: string): void {
+    // After a search, the keyboard covers the action bar and the snackbar.
+    Keyboard.dismiss();
+    onToggle(plotId);
+  }
+
   return (
     <FlashList
       data={matchingPlots}
@@ -35,7 +41,7 @@ export function PlotChecklist({ plots, selectedIds, onToggle }: PlotChecklistPro
             plot={plot}
             position={position}
             isSelected={selectedIds.includes(plot.id)}
-            onToggle={() => onToggle(plot.id)}
+            onToggle={() => handleToggle(plot.id)}
           />
         </View>
       )}

@@ -5,6 +5,7 @@ import type { PlotOutline } from '@/dev/seeds/buildSeed';
 import { togglePlots } from '../../support/comparePlots';
 import { renderApp } from '../../support/renderApp';
 import { pressButton } from '../../support/userActions';
+import { Keyboard } from 'react-native';
 
 const PLOTS = ['Orchard', 'Paddy', 'Meadow', 'Ridge', 'Valley'].map((name) => ({ name }));
 const ARCHIVED_PLOT = { name: 'Quarry', status: 'archived' } as const;
@@ -42,4 +43,13 @@ it('refuses a fifth plot with a message', async () => {
 
   expect(screen.getByRole('checkbox', { name: /^Valley/ })).not.toBeChecked();
   expect(screen.getByText('You can compare up to 4 plots. Untick one first.')).toBeOnTheScreen();
+});
+
+it('dismisses the keyboard when a plot is ticked', async () => {
+  await openPicker(PLOTS);
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+  await togglePlots([PLOTS[0]]);
+
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
 });

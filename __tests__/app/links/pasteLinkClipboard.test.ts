@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { PLACE_LINK } from '../../support/links';
 import { renderApp, restartApp } from '../../support/renderApp';
 import { enterText, pressButton, pressControl, simulateEvent } from '../../support/userActions';
+import { Keyboard } from 'react-native';
 
 async function openPasteLink(clipboardText: string | Promise<string>) {
   const device = await renderApp();
@@ -93,4 +94,13 @@ it('reports an empty clipboard on Paste', async () => {
   await pressButton('Paste');
 
   expect(screen.getByText(/^Nothing to paste/)).toBeOnTheScreen();
+});
+
+it('dismisses the keyboard on Paste', async () => {
+  await openPasteLink('');
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+  await pressButton('Paste');
+
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
 });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useDependencies } from '@/context/DependenciesContext';
 import { useShowSnackbar } from '@/context/SnackbarContext';
 import type { Clipboard } from '@/core/dependencies/system';
+import { Keyboard } from 'react-native';
 
 interface ClipboardText {
   clipboardText: string;
@@ -24,6 +25,8 @@ export function useClipboardText(shouldReadOnMount: boolean): ClipboardText {
   }, [clipboard, shouldReadOnMount]);
 
   function readClipboard(): void {
+    // The keyboard would cover the preview or the snackbar.
+    Keyboard.dismiss();
     void readTextOrEmpty(clipboard).then((text) => {
       setClipboardText(text);
       showSnackbar(text === '' ? t('pasteLink.emptyClipboard') : null);

@@ -1,6 +1,5 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import { useStackNavigation } from '@/app/navigation/routes';
 import { Button } from '@/components/Button';
@@ -30,8 +29,6 @@ export function StopPicker({ header, plan, plots }: StopPickerProps): ReactEleme
   const count = selectedIds.length;
 
   function handleToggle(plotId: string): void {
-    // After a search, the keyboard covers the action bar and the snackbar.
-    Keyboard.dismiss();
     if (selectedIds.includes(plotId)) {
       setSelectedIds(selectedIds.filter((selectedId) => selectedId !== plotId));
     } else if (countStops(plan) + count < MAX_STOP_COUNT) {
