@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '@/context/LocaleContext';
 import { getLocalDate } from '@/core/calendar/localDate';
 import type { PlotSummary } from '@/core/plots/plot';
+import { formatPlotName } from '@/locales/formatPlotName';
 
 /** A text is null when the plot lacks the value. */
-export interface PlotTexts {
+interface PlotTexts {
   name: string;
-  /** Only for an untitled plot, which has nothing else to tell it from the others. */
+  /** Only for an untitled plot, which has nothing else to distinguish it from the others. */
   captureDate: string | null;
   price: string | null;
   pricePerArea: string | null;
@@ -25,7 +26,7 @@ export function usePlotTexts(plot: PlotSummary): PlotTexts {
   const missingDetailsKey = name === null ? 'plot.addDetails' : 'plot.addSizeAndPrice';
 
   return {
-    name: name ?? t('plot.untitled'),
+    name: formatPlotName(t, name),
     captureDate: name === null ? formatShortDate(getLocalDate(new Date(createdAt))) : null,
     price: hasPrice ? formatPrice(price, currency) : null,
     pricePerArea: hasPrice && hasArea ? formatPricePerArea(price, currency, areaSqM) : null,

@@ -11,7 +11,7 @@ import { MIN_COMPARED_PLOT_COUNT } from '@/core/compare/comparePlots';
 import { Comparison } from './components/Comparison';
 import { TooFewPlotsView } from './components/TooFewPlotsView';
 import { useComparedPlots } from './hooks/useComparedPlots';
-import { useSharePlots } from './hooks/useSharePlots';
+import { useSharePlots } from '@/hooks/useSharePlots';
 
 const PLACEHOLDER_HEIGHTS = [140, 480];
 

@@ -12,6 +12,7 @@ import { usePlots } from '@/hooks/usePlots';
 
 import { StopPicker } from './components/StopPicker';
 import { usePlan } from './hooks/usePlans';
+import { filterPlots } from '@/core/plots/filterPlots';
 
 const PLACEHOLDER_HEIGHTS = [50, 80, 80, 80, 80];
 
@@ -31,9 +32,7 @@ export function AddStopsScreen({ route }: ScreenProps<'AddStops'>): ReactElement
   }
 
   const stopPlotIds = new Set(listPlotIds(plan));
-  const plots = plotsQuery.data.filter(
-    (plot) => plot.status !== 'archived' && !stopPlotIds.has(plot.id),
-  );
+  const plots = filterPlots(plotsQuery.data, 'current').filter(({ id }) => !stopPlotIds.has(id));
 
   if (plots.length > 0) return <StopPicker header={header} plan={plan} plots={plots} />;
   return (

@@ -4,7 +4,6 @@ import { ScrollView } from 'react-native';
 
 import { BackupRows } from '@/app/backup/BackupRows';
 import { Card, RowDivider } from '@/components/Card';
-import { NoticeBanner } from '@/components/NoticeBanner';
 import { PageContent } from '@/components/screen/PageContent';
 import { Screen } from '@/components/screen/Screen';
 import { TabHeader } from '@/components/screen/TabHeader';
@@ -16,6 +15,7 @@ import type { Settings } from '@/core/settings/settings';
 import { AboutCard } from './components/AboutCard';
 import { LocaleCard } from './components/LocaleCard';
 import { StorageSummary } from './components/StorageSummary';
+import { ErrorBanner } from '@/components/ErrorBanner';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -34,12 +34,7 @@ export function SettingsScreen(): ReactElement {
     <Screen header={<TabHeader title={t('tabs.settings')} />}>
       <ScrollView>
         {hasSaveFailed && (
-          <NoticeBanner
-            tone="error"
-            icon="alert-circle-outline"
-            message={t('settings.saveFailed')}
-            action={{ label: t('actions.retry'), onPress: () => handleChange({}) }}
-          />
+          <ErrorBanner message={t('settings.saveFailed')} onRetry={() => handleChange({})} />
         )}
         <PageContent>
           <Section title={t('settings.languageAndRegion')}>

@@ -24,16 +24,13 @@ export function PickerField<Value extends string>({
   onChange,
 }: PickerFieldProps<Value>): ReactElement {
   const { t } = useTranslation();
-  const options = values.map((optionValue) => ({
-    value: optionValue,
-    label: getLabel(optionValue),
-  }));
 
   return (
     <PickerMenu<Value | typeof NOT_SET>
       label={label}
       value={value ?? NOT_SET}
-      options={[{ value: NOT_SET, label: t('form.notSet') }, ...options]}
+      values={[NOT_SET, ...values]}
+      getLabel={(option) => (option === NOT_SET ? t('form.notSet') : getLabel(option))}
       onChange={(selectedValue) => onChange(selectedValue === NOT_SET ? null : selectedValue)}
       renderAnchor={(openMenu) => (
         <ButtonField label={label} text={value && getLabel(value)} onPress={openMenu} />

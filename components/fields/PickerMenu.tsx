@@ -10,29 +10,29 @@ import { useDisclosure } from '@/hooks/useDisclosure';
 import { Button } from '../Button';
 import { BottomSheet } from '../overlays/BottomSheet';
 
-export interface PickerOption<Value extends string> {
-  value: Value;
-  label: string;
-}
-
 interface PickerMenuProps<Value extends string> {
   label: string;
   value: Value;
-  options: PickerOption<Value>[];
+  values: readonly Value[];
+  getLabel: (value: Value) => string;
   onChange: (value: Value) => void;
   /** Renders the field or row that shows the value. */
   renderAnchor: (openMenu: () => void) => ReactElement;
 }
 
-function renderItems<Value extends string>(options: PickerOption<Value>[]): ReactElement[] {
-  return options.map(({ value, label }) => <Picker.Item key={value} value={value} label={label} />);
+function renderItems<Value extends string>(
+  values: readonly Value[],
+  getLabel: (value: Value) => string,
+): ReactElement[] {
+  return values.map((value) => <Picker.Item key={value} value={value} label={getLabel(value)} />);
 }
 
 /** On iOS the picker is an inline wheel, so it opens in a sheet. */
 function WheelMenu<Value extends string>({
   label,
   value,
-  options,
+  values,
+  getLabel,
   onChange,
   renderAnchor,
 }: PickerMenuProps<Value>): ReactElement {
@@ -51,7 +51,7 @@ function WheelMenu<Value extends string>({
             onValueChange={(selectedValue) => onChange(selectedValue)}
             itemStyle={{ color: colors.onSurface }}
           >
-            {renderItems(options)}
+            {renderItems(values, getLabel)}
           </Picker>
           <Button label={t('actions.done')} onPress={sheet.close} style={styles.doneButton} />
         </BottomSheet>
@@ -67,7 +67,8 @@ function WheelMenu<Value extends string>({
 function DialogMenu<Value extends string>({
   label,
   value,
-  options,
+  values,
+  getLabel,
   onChange,
   renderAnchor,
 }: PickerMenuProps<Value>): ReactElement {
@@ -85,7 +86,7 @@ function DialogMenu<Value extends string>({
           onValueChange={(selectedValue) => onChange(selectedValue)}
           style={styles.spinner}
         >
-          {renderItems(options)}
+          {renderItems(values, getLabel)}
         </Picker>
       </View>
     </View>

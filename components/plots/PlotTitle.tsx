@@ -10,6 +10,7 @@ import { useIsLargeText } from '@/hooks/useFontScale';
 import { AverageRating } from '../rating/AverageRating';
 import { Typography } from '../Typography';
 import { StatusBadge } from './StatusBadge';
+import { formatPlotName } from '@/locales/formatPlotName';
 
 interface PlotTitleProps {
   plot: PlotSummary;
@@ -23,7 +24,7 @@ export function PlotTitle({ plot, variant }: PlotTitleProps): ReactElement {
   return (
     <View style={!isLargeText && styles.row}>
       <Typography role={variant === 'title' ? 'heading' : undefined} variant={variant} isBold>
-        {plot.name ?? t('plot.untitled')}
+        {formatPlotName(t, plot.name)}
       </Typography>
       <View style={[styles.marks, { minHeight: getLineHeight(variant) }]}>
         <StatusBadge status={plot.status} />

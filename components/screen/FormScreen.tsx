@@ -15,6 +15,7 @@ import { ActionBar } from './ActionBar';
 import { PageContent } from './PageContent';
 import { Screen } from './Screen';
 import { StackHeader } from './StackHeader';
+import { ErrorBanner } from '../ErrorBanner';
 
 interface FormScreenProps {
   title: string;
@@ -58,7 +59,7 @@ export function FormScreen({
     >
       {errorMessage !== null && (
         <ScrollView style={styles.error}>
-          <NoticeBanner tone="error" icon="alert-circle-outline" message={errorMessage} />
+          <ErrorBanner message={errorMessage} />
         </ScrollView>
       )}
       <ActionBar>

@@ -24,13 +24,13 @@ export function RestoreDialogs({ preview, onClose }: RestoreDialogsProps): React
   const { t } = useTranslation();
   const { systemActions } = useDependencies();
   const { backupService } = useServices();
-  const saveSettings = useAction(useUpdateSettings());
+  const settingsAction = useAction(useUpdateSettings());
   const { state, runTask, cancelTask } = useCancellableTask<RestoreResult>();
 
-  const restore = useAction(() =>
+  const restoreAction = useAction(() =>
     runTask(async (options) => {
       const result = await backupService.restoreBackup(preview.uri, options);
-      if (result.settings) saveSettings.run(result.settings);
+      if (result.settings) settingsAction.run(result.settings);
       systemActions.triggerHaptic('success');
       return result;
     }),
@@ -39,7 +39,7 @@ export function RestoreDialogs({ preview, onClose }: RestoreDialogsProps): React
   switch (state.status) {
     case 'idle':
       return (
-        <RestorePreviewDialog preview={preview} onRestore={() => restore.run()} onClose={onClose} />
+        <RestorePreviewDialog preview={preview} onRestore={restoreAction.run} onClose={onClose} />
       );
     case 'running':
       return (

@@ -22,9 +22,9 @@ export function SaveBackupRow(): ReactElement {
   const { systemActions } = useDependencies();
   const { backupService } = useServices();
   const settings = useSettings();
-  const saveSettings = useAction(useUpdateSettings());
+  const settingsAction = useAction(useUpdateSettings());
   const { state, runTask, cancelTask, resetTask } = useCancellableTask<CreatedBackup>();
-  const sharing = useCancellableTask<void>();
+  const shareTask = useCancellableTask<void>();
   const { lastBackupAt } = settings;
 
   function handleStart(): void {
@@ -32,16 +32,16 @@ export function SaveBackupRow(): ReactElement {
   }
 
   function handleShare({ uri, createdAt }: CreatedBackup): void {
-    void sharing.runTask(async () => {
+    void shareTask.runTask(async () => {
       await systemActions.shareZipFile(uri);
-      saveSettings.run({ lastBackupAt: createdAt });
+      settingsAction.run({ lastBackupAt: createdAt });
       resetTask();
     });
   }
 
   function handleDiscard({ uri }: CreatedBackup): void {
     // The share sheet takes a moment to cover the dialog, and it needs the file.
-    if (sharing.state.status === 'running') return;
+    if (shareTask.state.status === 'running') return;
     void backupService.discardBackup(uri);
     resetTask();
   }
@@ -67,19 +67,19 @@ export function SaveBackupRow(): ReactElement {
           onClose={resetTask}
         />
       )}
-      {state.status === 'succeeded' && sharing.state.status !== 'failed' && (
+      {state.status === 'succeeded' && shareTask.state.status !== 'failed' && (
         <BackupReadyDialog
           backup={state.result}
-          isSharing={sharing.state.status === 'running'}
+          isSharing={shareTask.state.status === 'running'}
           onShare={() => handleShare(state.result)}
           onClose={() => handleDiscard(state.result)}
         />
       )}
-      {sharing.state.status === 'failed' && (
+      {shareTask.state.status === 'failed' && (
         <BackupErrorDialog
           title={t('backup.saveFailedTitle')}
-          error={sharing.state.error}
-          onClose={sharing.resetTask}
+          error={shareTask.state.error}
+          onClose={shareTask.resetTask}
         />
       )}
     </>

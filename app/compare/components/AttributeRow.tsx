@@ -5,6 +5,7 @@ import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { joinDetails } from '@/core/text/joinDetails';
 
 import type { ComparisonRow } from '../hooks/useComparisonRows';
+import { formatPlotName } from '@/locales/formatPlotName';
 
 interface AttributeRowProps {
   row: ComparisonRow;
@@ -18,7 +19,7 @@ export function AttributeRow({ row, style, children }: AttributeRowProps): React
   const cellLabels = row.cells.map(({ plot, text, caption, isBest }) =>
     joinDetails(
       [
-        plot.name ?? t('plot.untitled'),
+        formatPlotName(t, plot.name),
         text ?? t('form.notSet'),
         caption,
         isBest && t('compare.best'),

@@ -13,6 +13,7 @@ import { getPlotDistanceM } from '@/core/plots/plotDistance';
 import { joinDetails } from '@/core/text/joinDetails';
 import { useIsLargeText } from '@/hooks/useFontScale';
 import { usePosition } from '@/hooks/usePosition';
+import { formatPlotName } from '@/locales/formatPlotName';
 
 const MAP_HEIGHT = 200;
 
@@ -36,7 +37,7 @@ export function LocationPreviewCard({
       <View accessible aria-live="polite" style={[styles.caption, !isLargeText && styles.row]}>
         <View style={styles.texts}>
           <Typography variant="value" isBold>
-            {placeName ?? t('plot.untitled')}
+            {formatPlotName(t, placeName)}
           </Typography>
           <Typography variant="caption" color="onSurfaceVariant">
             {joinDetails([

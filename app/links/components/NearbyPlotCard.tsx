@@ -7,6 +7,7 @@ import { ListRow } from '@/components/ListRow';
 import { useFormatters } from '@/context/LocaleContext';
 import type { Coordinates } from '@/core/geo/coordinates';
 import { useNearbyPlot } from '@/hooks/useNearbyPlot';
+import { formatPlotName } from '@/locales/formatPlotName';
 
 interface NearbyPlotCardProps {
   coordinates: Coordinates;
@@ -26,7 +27,7 @@ export function NearbyPlotCard({ coordinates }: NearbyPlotCardProps): ReactEleme
       <ListRow
         icon="map-marker-multiple-outline"
         iconColor="warning"
-        label={plot.name ?? t('plot.untitled')}
+        label={formatPlotName(t, plot.name)}
         description={t('pasteLink.nearbyDistance', { distance: formatDistance(distanceM) })}
         trailingIcon="chevron-right"
         onPress={() => navigation.navigate('PlotDetail', { plotId: plot.id })}

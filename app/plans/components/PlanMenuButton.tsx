@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useStackNavigation } from '@/app/navigation/routes';
-import { IconButton } from '@/components/IconButton';
-import { ActionSheet, type SheetAction } from '@/components/overlays/ActionSheet';
+import type { SheetAction } from '@/components/overlays/ActionSheet';
 import { ConfirmDialog } from '@/components/overlays/ConfirmDialog';
 import { useServices } from '@/context/ServicesContext';
 import type { PlanDetail } from '@/core/plans/planDetail';
@@ -12,6 +11,7 @@ import { useDisclosure } from '@/hooks/useDisclosure';
 
 import { PlanDateSheet } from './PlanDateSheet';
 import { RenamePlanDialog } from './RenamePlanDialog';
+import { MenuButton } from '@/components/overlays/MenuButton';
 
 interface PlanMenuButtonProps {
   plan: PlanDetail;
@@ -21,7 +21,6 @@ export function PlanMenuButton({ plan }: PlanMenuButtonProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { planService } = useServices();
-  const menu = useDisclosure();
   const renameDialog = useDisclosure();
   const dateSheet = useDisclosure();
   const deleteDialog = useDisclosure();
@@ -44,10 +43,7 @@ export function PlanMenuButton({ plan }: PlanMenuButtonProps): ReactElement {
 
   return (
     <>
-      <IconButton icon="dots-vertical" label={t('actions.more')} onPress={menu.open} />
-      {menu.isOpen && (
-        <ActionSheet title={t('plan.title')} actions={actions} onClose={menu.close} />
-      )}
+      <MenuButton label={t('actions.more')} title={t('plan.title')} actions={actions} />
       {renameDialog.isOpen && <RenamePlanDialog plan={plan} onClose={renameDialog.close} />}
       {dateSheet.isOpen && <PlanDateSheet plan={plan} onClose={dateSheet.close} />}
       {deleteDialog.isOpen && (

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { NoticeBanner } from '@/components/NoticeBanner';
 import { Section } from '@/components/Section';
 import { Typography } from '@/components/Typography';
 import { sortPlans } from '@/core/plans/planSchedule';
@@ -10,6 +9,7 @@ import type { PlotDetail } from '@/core/plots/plot';
 import { PlotPlanRow } from './PlotPlanRow';
 import { usePlotPlans } from '../hooks/usePlans';
 import { useToday } from '../hooks/useToday';
+import { ErrorBanner } from '@/components/ErrorBanner';
 
 interface PlotPlansSectionProps {
   plot: PlotDetail;
@@ -23,12 +23,7 @@ export function PlotPlansSection({ plot }: PlotPlansSectionProps): ReactElement 
   return (
     <Section title={t('plotPlans.title')}>
       {plansQuery.isError && (
-        <NoticeBanner
-          tone="error"
-          icon="alert-circle-outline"
-          message={t('plotPlans.loadFailed')}
-          action={{ label: t('actions.retry'), onPress: () => void plansQuery.refetch() }}
-        />
+        <ErrorBanner message={t('plotPlans.loadFailed')} onRetry={plansQuery.refetch} />
       )}
       {plansQuery.isSuccess && plans.length === 0 && (
         <Typography color="onSurfaceVariant">{t('plotPlans.none')}</Typography>

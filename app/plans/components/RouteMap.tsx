@@ -9,6 +9,7 @@ import { listStopCoordinates, type PlanDetail } from '@/core/plans/planDetail';
 import { getRoutePolyline, type PlanRoute } from '@/core/plans/planRoute';
 import { joinDetails } from '@/core/text/joinDetails';
 import { useObservable } from '@/hooks/useObservable';
+import { formatPlotName } from '@/locales/formatPlotName';
 
 /** A map that included a longer first leg would draw the stops on top of each other. */
 const MAX_VISIBLE_FIRST_LEG_M = 100_000;
@@ -34,7 +35,7 @@ export function RouteMap({ plan, route, ...mapProps }: RouteMapProps): ReactElem
 
   const markers = plan.locatedStops.map(({ plot, coordinates }, stopIndex): MapMarker => {
     const number = stopIndex + 1;
-    const labelParts = [t('stop.number', { number }), plot.name ?? t('plot.untitled')];
+    const labelParts = [t('stop.number', { number }), formatPlotName(t, plot.name)];
     return {
       ...coordinates,
       id: plot.id,

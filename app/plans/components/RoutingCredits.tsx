@@ -6,11 +6,12 @@ import { Touchable } from '@/components/Touchable';
 import { Typography } from '@/components/Typography';
 import { MIN_TOUCH_TARGET, SPACING } from '@/constants/layout';
 import { useOpenUrl } from '@/hooks/useOpenUrl';
+import { OPENSTREETMAP_COPYRIGHT_URL, OSRM_URL } from '@/constants/creditUrls';
 
 /** The usage policy of the public OSRM server requires these three links. */
 const CREDIT_LINKS = [
-  { labelKey: 'route.osrmCredit', url: 'https://project-osrm.org' },
-  { labelKey: 'route.mapCredit', url: 'https://www.openstreetmap.org/copyright' },
+  { labelKey: 'route.osrmCredit', url: OSRM_URL },
+  { labelKey: 'route.mapCredit', url: OPENSTREETMAP_COPYRIGHT_URL },
   { labelKey: 'route.fixMap', url: 'https://www.openstreetmap.org/fixthemap' },
 ] as const;
 

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '@/components/IconButton';
-import { ActionSheet, type SheetAction } from '@/components/overlays/ActionSheet';
-import { useDisclosure } from '@/hooks/useDisclosure';
+import type { SheetAction } from '@/components/overlays/ActionSheet';
+import { MenuButton } from '@/components/overlays/MenuButton';
 
 interface RowMenuButtonProps {
   /** The name of the row's plot or plan. */
@@ -13,16 +12,12 @@ interface RowMenuButtonProps {
 
 export function RowMenuButton({ name, actions }: RowMenuButtonProps): ReactElement {
   const { t } = useTranslation();
-  const menu = useDisclosure();
   return (
-    <>
-      <IconButton
-        icon="dots-vertical"
-        color="onSurfaceVariant"
-        label={t('stop.actionsFor', { name })}
-        onPress={menu.open}
-      />
-      {menu.isOpen && <ActionSheet title={name} actions={actions} onClose={menu.close} />}
-    </>
+    <MenuButton
+      label={t('stop.actionsFor', { name })}
+      title={name}
+      actions={actions}
+      color="onSurfaceVariant"
+    />
   );
 }

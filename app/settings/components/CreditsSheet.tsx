@@ -6,10 +6,11 @@ import { RowDivider } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
 import { BottomSheet } from '@/components/overlays/BottomSheet';
 import { useOpenUrl } from '@/hooks/useOpenUrl';
+import { OPENSTREETMAP_COPYRIGHT_URL, OSRM_URL } from '@/constants/creditUrls';
 
 const CREDITS = [
-  { subject: 'routing', name: 'OSRM', url: 'https://project-osrm.org' },
-  { subject: 'roads', name: 'OpenStreetMap', url: 'https://www.openstreetmap.org/copyright' },
+  { subject: 'routing', name: 'OSRM', url: OSRM_URL },
+  { subject: 'roads', name: 'OpenStreetMap', url: OPENSTREETMAP_COPYRIGHT_URL },
   { subject: 'maps', name: 'Google Maps', url: 'https://www.google.com/help/terms_maps/' },
   { subject: 'names', name: 'Unicode CLDR', url: 'https://www.unicode.org/license.txt' },
   { subject: 'fonts', name: 'Noto Sans', url: 'https://fonts.google.com/noto' },

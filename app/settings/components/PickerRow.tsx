@@ -26,7 +26,8 @@ export function PickerRow<Value extends string>({
     <PickerMenu
       label={label}
       value={value}
-      options={values.map((optionValue) => ({ value: optionValue, label: getLabel(optionValue) }))}
+      values={values}
+      getLabel={getLabel}
       onChange={onChange}
       renderAnchor={(openMenu) => (
         <ListRow

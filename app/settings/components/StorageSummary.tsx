@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { NoticeBanner } from '@/components/NoticeBanner';
 import { Typography } from '@/components/Typography';
 import { SPACING } from '@/constants/layout';
 import { useFormatters } from '@/context/LocaleContext';
 import { useDiaryTheme } from '@/context/ThemeContext';
 
 import { useStorageUsage } from '../hooks/useStorageUsage';
+import { ErrorBanner } from '@/components/ErrorBanner';
 
 const BAR_HEIGHT = 10;
 const SEGMENT_GAP = 2;
@@ -26,14 +26,7 @@ export function StorageSummary(): ReactElement {
   const { data: usage, isError, refetch } = useStorageUsage();
 
   if (isError) {
-    return (
-      <NoticeBanner
-        tone="error"
-        icon="alert-circle-outline"
-        message={t('storage.failed')}
-        action={{ label: t('actions.retry'), onPress: () => void refetch() }}
-      />
-    );
+    return <ErrorBanner message={t('storage.failed')} onRetry={refetch} />;
   }
 
   const segments = usage

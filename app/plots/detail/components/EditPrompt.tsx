@@ -4,7 +4,7 @@ import { Card } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
 import type { TextAction } from '@/components/TextButton';
 
-/** Takes the place of missing values, and opens the form that adds them. */
+/** Replaces missing values, and opens the form that adds them. */
 export function EditPrompt({ label, onPress }: TextAction): ReactElement {
   return (
     <Card>

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useSharePlots } from '@/app/compare/hooks/useSharePlots';
+import { useSharePlots } from '@/hooks/useSharePlots';
 import { useStackNavigation } from '@/app/navigation/routes';
-import { IconButton } from '@/components/IconButton';
-import { ActionSheet, type SheetAction } from '@/components/overlays/ActionSheet';
+import type { SheetAction } from '@/components/overlays/ActionSheet';
 import { ConfirmDialog } from '@/components/overlays/ConfirmDialog';
 import { useServices } from '@/context/ServicesContext';
 import type { PlotDetail } from '@/core/plots/plot';
 import { useAction } from '@/hooks/useAction';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { usePlotTexts } from '@/hooks/usePlotTexts';
+import { MenuButton } from '@/components/overlays/MenuButton';
 
 interface PlotMenuButtonProps {
   plot: PlotDetail;
@@ -22,7 +22,6 @@ export function PlotMenuButton({ plot }: PlotMenuButtonProps): ReactElement {
   const { plotService } = useServices();
   const { name } = usePlotTexts(plot);
   const sharePlots = useSharePlots();
-  const menu = useDisclosure();
   const deleteDialog = useDisclosure();
 
   const archiveAction = useAction(() => plotService.archivePlot(plot.id));
@@ -59,10 +58,7 @@ export function PlotMenuButton({ plot }: PlotMenuButtonProps): ReactElement {
 
   return (
     <>
-      <IconButton icon="dots-vertical" label={t('actions.more')} onPress={menu.open} />
-      {menu.isOpen && (
-        <ActionSheet title={t('plotDetail.title')} actions={actions} onClose={menu.close} />
-      )}
+      <MenuButton label={t('actions.more')} title={t('plotDetail.title')} actions={actions} />
       {deleteDialog.isOpen && (
         <ConfirmDialog
           title={t('plotDetail.deleteTitle', { name })}

@@ -8,6 +8,7 @@ import type { Coordinates } from '@/core/geo/coordinates';
 import { type Cluster, createClusterIndex } from '@/core/geo/createClusterIndex';
 import type { PlotSummary } from '@/core/plots/plot';
 import { joinDetails } from '@/core/text/joinDetails';
+import { formatPlotName } from '@/locales/formatPlotName';
 
 export type LocatedPlot = PlotSummary & Coordinates;
 
@@ -34,7 +35,7 @@ function createMarker(cluster: Cluster<LocatedPlot>, t: TFunction): PlotMarker {
     id,
     kind: status === 'draft' ? 'draft' : 'plot',
     accessibilityLabel: joinDetails(
-      [name ?? t('plot.untitled'), status !== 'active' && t(`plot.${status}`)],
+      [formatPlotName(t, name), status !== 'active' && t(`plot.${status}`)],
       ', ',
     ),
   };

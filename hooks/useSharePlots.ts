@@ -7,6 +7,7 @@ import { getCoordinates } from '@/core/geo/coordinates';
 import { getPinUrl } from '@/core/geo/mapsAppUrls';
 import type { PlotSummary } from '@/core/plots/plot';
 import { joinDetails } from '@/core/text/joinDetails';
+import { formatPlotName } from '@/locales/formatPlotName';
 
 /** Returns a function that opens the share sheet with one paragraph for each plot. */
 export function useSharePlots(): (plots: PlotSummary[]) => void {
@@ -19,7 +20,7 @@ export function useSharePlots(): (plots: PlotSummary[]) => void {
     const { name, areaSqM, price, currency, averageRating } = plot;
     const coordinates = getCoordinates(plot);
     const lines = [
-      name ?? t('plot.untitled'),
+      formatPlotName(t, name),
       areaSqM !== null && t('sharing.area', { area: formatArea(areaSqM) }),
       price !== null && t('sharing.price', { price: formatPrice(price, currency) }),
       averageRating !== null && formatRatingLabel(averageRating),
