@@ -2,8 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { renderApp } from '../support/renderApp';
 import { enterText, pressButton, simulateEvent } from '../support/userActions';
-
-const SHORT_LINK = 'https://maps.app.goo.gl/AbC123';
+import { SHORT_LINK } from '../support/links';
 
 async function saveShortLinkOffline() {
   const device = await renderApp({ network: 'offline' });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createPlanSeed, FAR_PLOT, NEAR_PLOT } from '../support/plans/planFixtures';
 import { renderApp } from '../support/renderApp';
-import { pressButton, pressControl } from '../support/userActions';
+import { openAndDeletePlot, pressControl } from '../support/userActions';
 
 function renderDiary() {
   return renderApp({
@@ -18,17 +18,10 @@ function renderDiary() {
   });
 }
 
-async function deleteNearPlot() {
-  await pressButton(/^Near/);
-  await pressButton('More actions');
-  await pressButton('Delete plot');
-  await pressButton('Delete');
-}
-
 it('deletes the plot with its visits, plan stops and files, and nothing else', async () => {
   const device = await renderDiary();
 
-  await deleteNearPlot();
+  await openAndDeletePlot(/^Near/);
 
   expect(device.listRows('plots')).toMatchObject([{ id: 'far' }]);
   expect(device.listRows('visits')).toMatchObject([{ plotId: 'far' }]);
@@ -43,7 +36,7 @@ it('lowers the storage usage in Settings', async () => {
   expect(screen.getByText('Deeds 200 KB')).toBeVisible();
 
   await pressControl('tab', 'Plots');
-  await deleteNearPlot();
+  await openAndDeletePlot(/^Near/);
   await pressControl('tab', 'Settings');
 
   expect(screen.getByText('Photos 100 KB')).toBeVisible();

@@ -1,15 +1,4 @@
-import { createI18n } from '@/locales/createI18n';
-import { createFormatters } from '@/locales/formatters/createFormatters';
-
-function createEnglishFormatters(settings = {}) {
-  return createFormatters({
-    t: createI18n('en').t,
-    language: 'en',
-    unitSystem: 'thai',
-    calendar: 'buddhist',
-    ...settings,
-  });
-}
+import { createTestFormatters } from '../support/createTestFormatters';
 
 it.each([
   ['thai', 1310, '0-3-27.5 rai'],
@@ -21,22 +10,7 @@ it.each([
   ['tsubo', 400, '121 tsubo'],
   ['mu', 2000, '3 mu'],
 ])('formats an area in the %s system: %d m² is %s', (unitSystem, areaSqM, expectedText) => {
-  expect(createEnglishFormatters({ unitSystem }).formatArea(areaSqM)).toBe(expectedText);
-});
-
-it.each([
-  ['thai', '฿1,200,000 / rai'],
-  ['metric', '฿7,500,000 / ha'],
-  ['imperial', '฿3,035,142 / acre'],
-  ['sotka', '฿75,000 / sotka'],
-])('formats the price per area in the largest %s unit', (unitSystem, expectedText) => {
-  expect(createEnglishFormatters({ unitSystem }).formatPricePerArea(2_850_000, 'THB', 3800)).toBe(
-    expectedText,
-  );
-});
-
-it('shows two decimals for a price that is not whole', () => {
-  expect(createEnglishFormatters().formatPrice(125_000.5, 'THB')).toBe('฿125,000.50');
+  expect(createTestFormatters({ unitSystem }).formatArea(areaSqM)).toBe(expectedText);
 });
 
 it.each([
@@ -47,7 +21,7 @@ it.each([
   ['imperial', 6, '20 ft'],
   ['imperial', 5000, '3.1 mi'],
 ])('formats a distance in the %s system: %d m is %s', (unitSystem, distanceM, expectedText) => {
-  expect(createEnglishFormatters({ unitSystem }).formatDistance(distanceM)).toBe(expectedText);
+  expect(createTestFormatters({ unitSystem }).formatDistance(distanceM)).toBe(expectedText);
 });
 
 it.each([
@@ -56,12 +30,12 @@ it.each([
   [3590, '1 h'],
   [4320, '1 h 12 min'],
 ])('formats %d s as %s', (durationS, expectedText) => {
-  expect(createEnglishFormatters().formatDuration(durationS)).toBe(expectedText);
+  expect(createTestFormatters().formatDuration(durationS)).toBe(expectedText);
 });
 
 it.each([
   ['buddhist', '1 March 2568'],
   ['gregorian', '1 March 2025'],
 ])('formats a date in the %s calendar', (calendar, expectedText) => {
-  expect(createEnglishFormatters({ calendar }).formatLongDate('2025-03-01')).toBe(expectedText);
+  expect(createTestFormatters({ calendar }).formatLongDate('2025-03-01')).toBe(expectedText);
 });

@@ -1,10 +1,4 @@
-import { createI18n } from '@/locales/createI18n';
-import { createFormatters } from '@/locales/formatters/createFormatters';
-
-function createLanguageFormatters(language, settings = {}) {
-  const { t } = createI18n(language);
-  return createFormatters({ t, language, unitSystem: 'thai', calendar: 'buddhist', ...settings });
-}
+import { createTestFormatters } from '../support/createTestFormatters';
 
 it.each([
   ['th', '6 มกราคม 2570', '6 ม.ค. 2570', 'มกราคม 2570'],
@@ -15,7 +9,7 @@ it.each([
   ['ja', '2570年1月6日', '2570年1月6日', '2570年1月'],
   ['ko', '2570년 1월 6일', '2570년 1월 6일', '2570년 1월'],
 ])('formats a date in %s as %s', (language, ...expectedTexts) => {
-  const formatters = createLanguageFormatters(language);
+  const formatters = createTestFormatters({ language });
 
   expect([
     formatters.formatLongDate('2027-01-06'),
@@ -25,7 +19,9 @@ it.each([
 });
 
 it('adds the Buddhist offset once in Thai, so that 2025 is 2568 and not 3111', () => {
-  expect(createLanguageFormatters('th').formatLongDate('2025-03-01')).toBe('1 มีนาคม 2568');
+  expect(createTestFormatters({ language: 'th' }).formatLongDate('2025-03-01')).toBe(
+    '1 มีนาคม 2568',
+  );
 });
 
 it.each([
@@ -36,7 +32,7 @@ it.each([
   ['ja', '฿850,000/ライ'],
   ['ko', '라이당 ฿850,000'],
 ])('formats a price per area in %s as %s', (language, expectedText) => {
-  const { formatPricePerArea } = createLanguageFormatters(language);
+  const { formatPricePerArea } = createTestFormatters({ language });
 
   expect(formatPricePerArea(4_250_000, 'THB', 8000)).toBe(expectedText);
 });
@@ -49,7 +45,7 @@ it.each([
   ['ja', '3.2km'],
   ['ko', '3.2km'],
 ])('formats a distance in %s as %s', (language, expectedText) => {
-  expect(createLanguageFormatters(language).formatDistance(3240)).toBe(expectedText);
+  expect(createTestFormatters({ language }).formatDistance(3240)).toBe(expectedText);
 });
 
 it.each([
@@ -60,7 +56,7 @@ it.each([
   ['ja', '1時間12分'],
   ['ko', '1시간 12분'],
 ])('formats a duration in %s as %s', (language, expectedText) => {
-  expect(createLanguageFormatters(language).formatDuration(4320)).toBe(expectedText);
+  expect(createTestFormatters({ language }).formatDuration(4320)).toBe(expectedText);
 });
 
 it.each([
@@ -70,7 +66,7 @@ it.each([
   [2100, '21\u00a0сотка'],
   [850, '8,5\u00a0сотки'],
 ])('inflects the Russian area unit: %d m² is %s', (areaSqM, expectedText) => {
-  const { formatArea } = createLanguageFormatters('ru', { unitSystem: 'sotka' });
+  const { formatArea } = createTestFormatters({ language: 'ru', unitSystem: 'sotka' });
 
   expect(formatArea(areaSqM)).toBe(expectedText);
 });

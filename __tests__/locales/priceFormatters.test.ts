@@ -1,14 +1,8 @@
-import { createI18n } from '@/locales/createI18n';
-import { createPriceFormatters } from '@/locales/formatters/priceFormatters';
-
-function createFormatters(overrides = {}) {
-  const { t } = createI18n('en');
-  const context = { t, language: 'en', unitSystem: 'thai', calendar: 'buddhist' };
-  return createPriceFormatters({ ...context, ...overrides });
-}
+import { createTestFormatters } from '../support/createTestFormatters';
 
 it.each([
   [2850000, 'THB', '฿2,850,000'],
+  [125000.5, 'THB', '฿125,000.50'],
   [1200.5, 'USD', '$1,200.50'],
   [99.999, 'USD', '$100'],
   [1000, 'AUD', 'A$1,000'],
@@ -16,21 +10,21 @@ it.each([
   [1000, 'JPY', '¥1,000'],
   [1000, 'CNY', 'CN¥1,000'],
 ])('formats %d %s as %s', (price, currency, expectedText) => {
-  expect(createFormatters().formatPrice(price, currency)).toBe(expectedText);
+  expect(createTestFormatters().formatPrice(price, currency)).toBe(expectedText);
 });
 
 it('shows the code of a currency that has no symbol of its own', () => {
-  expect(createFormatters().formatPrice(1000, 'SGD')).toMatch(/^SGD\s1,000$/);
+  expect(createTestFormatters().formatPrice(1000, 'SGD')).toMatch(/^SGD\s1,000$/);
 });
 
 it('reserves ¥ for the yuan in Simplified Chinese', () => {
-  const { formatPrice } = createFormatters({ language: 'zh-Hans' });
+  const { formatPrice } = createTestFormatters({ language: 'zh-Hans' });
 
   expect([formatPrice(1000, 'CNY'), formatPrice(1000, 'JPY')]).toEqual(['¥1,000', 'JP¥1,000']);
 });
 
 it('places the symbol by the pattern of the language', () => {
-  const { formatPrice } = createFormatters({ t: createI18n('ru').t, language: 'ru' });
+  const { formatPrice } = createTestFormatters({ language: 'ru' });
 
   expect(formatPrice(12.5, 'RUB')).toBe('12,50\u00a0₽');
 });
@@ -39,19 +33,20 @@ it.each([
   ['THB', 'THB ฿'],
   ['CHF', 'CHF'],
 ])('labels the currency %s as %s', (currency, expectedText) => {
-  expect(createFormatters().formatCurrency(currency)).toBe(expectedText);
+  expect(createTestFormatters().formatCurrency(currency)).toBe(expectedText);
 });
 
 it.each([
   ['thai', '฿1,200,000 / rai'],
   ['metric', '฿7,500,000 / ha'],
   ['imperial', '฿3,035,142 / acre'],
+  ['sotka', '฿75,000 / sotka'],
 ])('formats a price per area in %s units as %s', (unitSystem, expectedText) => {
-  const { formatPricePerArea } = createFormatters({ unitSystem });
+  const { formatPricePerArea } = createTestFormatters({ unitSystem });
 
   expect(formatPricePerArea(2850000, 'THB', 3800)).toBe(expectedText);
 });
 
 it('keeps the decimals of a unit price below 100', () => {
-  expect(createFormatters().formatUnitPrice(25, 'USD', 3200)).toBe('$12.50');
+  expect(createTestFormatters().formatUnitPrice(25, 'USD', 3200)).toBe('$12.50');
 });

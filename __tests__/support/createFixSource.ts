@@ -10,7 +10,7 @@ export function createFixSource() {
   };
 }
 
-/** Moves the clock without running timers, as a suspended app experiences it. */
+/** Moves the clock without running timers, as when the system suspends the app. */
 export function advanceClock(durationMs: number) {
   jest.setSystemTime(Date.now() + durationMs);
 }

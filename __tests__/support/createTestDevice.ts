@@ -1,6 +1,5 @@
 import { Database } from 'node-sqlite3-wasm';
 
-import { createOsrmRoutingService } from '@/api/osrm/createOsrmRoutingService';
 import { createObservable } from '@/core/dependencies/observable';
 import {
   type ConditionValues,
@@ -21,6 +20,7 @@ import { buildSeed, type PlotOutline } from '@/dev/seeds/buildSeed';
 import type { Seed } from '@/dev/seeds/seed';
 
 import { createSqliteConnection } from './createSqliteConnection';
+import { createRoutingService } from './plans/planFixtures';
 
 const JPEG_SIZE_BYTES = 100_000;
 
@@ -80,12 +80,7 @@ export async function createTestDevice({
     },
     clipboard: { readText: async () => '' },
     filePicker: { pickFile: async (): Promise<string | null> => null },
-    routingService: createOsrmRoutingService({
-      fetch: createOsrmStubFetch(),
-      baseUrl: 'http://localhost',
-      userAgent: 'LandPlotDiary/test',
-      requestIntervalMs: 0,
-    }),
+    routingService: createRoutingService(createOsrmStubFetch()),
     linkResolver: createFakeLinkResolver({ isOnline }),
     systemActions: {
       openUrl: async (_url: string) => {},

@@ -28,6 +28,22 @@ export function pressButton(name: string | RegExp) {
   return pressControl('button', name);
 }
 
+/** Activates an action of VoiceOver or TalkBack. */
+export async function performAccessibilityAction(
+  role: string,
+  name: string | RegExp,
+  actionName: string,
+) {
+  fireEvent(screen.getByRole(role, { name }), 'accessibilityAction', {
+    nativeEvent: { actionName },
+  });
+  await advanceTime();
+}
+
+export async function openAndDeletePlot(buttonName: string | RegExp) {
+  for (const name of [buttonName, 'More actions', 'Delete plot', 'Delete']) await pressButton(name);
+}
+
 /** Replaces the text of a field at once, as a paste does. */
 export async function enterText(label: string, text: string) {
   fireEvent.changeText(screen.getByLabelText(label), text);

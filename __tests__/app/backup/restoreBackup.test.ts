@@ -9,19 +9,14 @@ import {
   readDocument,
   setDeclaredSize,
 } from '@/__tests__/support/backup/editArchive';
-import { suspendCall } from '@/__tests__/support/backup/suspendCall';
-import { renderApp } from '@/__tests__/support/renderApp';
+import { suspendCall } from '@/__tests__/support/suspendCall';
 import { pressButton, pressControl, simulateEvent } from '@/__tests__/support/userActions';
 import { StorageFullError } from '@/core/storage/StorageFullError';
 import { createI18n } from '@/locales/createI18n';
+import { renderSettings } from '../../support/renderSettings';
 
 const ARCHIVE = readBackupFixture();
-
-async function openSettings(plots = [{ name: 'Local plot' }]) {
-  const device = await renderApp({ plots });
-  await pressControl('tab', 'Settings');
-  return device;
-}
+const LOCAL_PLOTS = [{ name: 'Local plot' }];
 
 function pickArchive(device, archive = ARCHIVE) {
   setPickedFile(device, archive);
@@ -29,7 +24,7 @@ function pickArchive(device, archive = ARCHIVE) {
 }
 
 it('shows what the file holds before it adds anything', async () => {
-  const device = await openSettings();
+  const device = await renderSettings({ plots: LOCAL_PLOTS });
   await pickArchive(device);
 
   expect(screen.getByLabelText('3 plots, 3 new')).toBeOnTheScreen();
@@ -37,7 +32,7 @@ it('shows what the file holds before it adds anything', async () => {
 });
 
 it('lists the restored plots', async () => {
-  await pickArchive(await openSettings());
+  await pickArchive(await renderSettings({ plots: LOCAL_PLOTS }));
   await pressButton('Restore');
   await pressButton('Done');
   await pressControl('tab', 'Plots');
@@ -46,7 +41,7 @@ it('lists the restored plots', async () => {
 });
 
 it('applies the settings to an empty diary', async () => {
-  const device = await openSettings([]);
+  const device = await renderSettings();
   await pickArchive(device);
   await pressButton('Restore');
 
@@ -57,14 +52,14 @@ it('applies the settings to an empty diary', async () => {
 });
 
 it('shows the result in the restored language', async () => {
-  await pickArchive(await openSettings([]));
+  await pickArchive(await renderSettings());
   await pressButton('Restore');
 
   expect(screen.getByText(createI18n('th').t('backup.restoredTitle'))).toBeOnTheScreen();
 });
 
 it('keeps the settings of a diary that has plots', async () => {
-  const device = await openSettings();
+  const device = await renderSettings({ plots: LOCAL_PLOTS });
   const initialSettings = await device.settingsStore.readSettings();
   await pickArchive(device);
   await pressButton('Restore');
@@ -73,7 +68,7 @@ it('keeps the settings of a diary that has plots', async () => {
 });
 
 it('says that a second restore has nothing to add', async () => {
-  const device = await openSettings();
+  const device = await renderSettings({ plots: LOCAL_PLOTS });
   await pickArchive(device);
   await pressButton('Restore');
   await pressButton('Done');
@@ -83,14 +78,14 @@ it('says that a second restore has nothing to add', async () => {
 });
 
 it('shows no dialog when no file is picked', async () => {
-  await openSettings();
+  await renderSettings({ plots: LOCAL_PLOTS });
   await pressButton('Restore from a backup');
 
   expect(screen.queryByText(/Opening the backup|Could not restore/)).toBeNull();
 });
 
 it('leaves the diary and the disk unchanged when the restore is cancelled', async () => {
-  const device = await openSettings();
+  const device = await renderSettings({ plots: LOCAL_PLOTS });
   const initialState = getDiaryState(device);
   const resumeRestore = suspendCall(device.fileStore, 'importFile', 2);
   await pickArchive(device);
@@ -105,7 +100,7 @@ it('leaves the diary and the disk unchanged when the restore is cancelled', asyn
 });
 
 it('holds a wake lock until the restore ends', async () => {
-  const device = await openSettings();
+  const device = await renderSettings({ plots: LOCAL_PLOTS });
   await pickArchive(device);
   const releaseWakeLock = jest.fn();
   device.systemActions.acquireWakeLock = () => releaseWakeLock;
@@ -129,21 +124,21 @@ it.each([
     () => setDeclaredSize(ARCHIVE, 'diary.json', 1e9),
   ],
 ])('names the cause of a refusal: %s', async (expectedMessage, createBytes) => {
-  await pickArchive(await openSettings(), createBytes());
+  await pickArchive(await renderSettings({ plots: LOCAL_PLOTS }), createBytes());
 
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
 });
 
 it('reports a damaged photo that it finds while restoring', async () => {
   const { filePath } = readDocument(ARCHIVE).records.photos[1];
-  await pickArchive(await openSettings(), flipEntryByte(ARCHIVE, filePath));
+  await pickArchive(await renderSettings({ plots: LOCAL_PLOTS }), flipEntryByte(ARCHIVE, filePath));
   await pressButton('Restore');
 
   expect(screen.getByText(/This backup is damaged/)).toBeOnTheScreen();
 });
 
 it('reports that the picked file does not fit on the phone', async () => {
-  const device = await openSettings();
+  const device = await renderSettings({ plots: LOCAL_PLOTS });
   device.filePicker.pickFile = () => Promise.reject(new StorageFullError());
   await pressButton('Restore from a backup');
 

@@ -1,17 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { openComparison } from '../../support/comparePlots';
-import { pressButton } from '../../support/userActions';
+import { openAndDeletePlot, pressButton } from '../../support/userActions';
 
 const ORCHARD = { name: 'Orchard', price: 4_250_000, areaSqM: 8000, visits: [{ rating: 3 }] };
 const PADDY = { name: 'Paddy', price: 2_850_000, areaSqM: 3800, visits: [{ rating: 5 }] };
-
-async function deletePlot(name: string) {
-  await pressButton(name);
-  await pressButton('More actions');
-  await pressButton('Delete plot');
-  await pressButton('Delete');
-}
 
 it.each([
   'Rating. Orchard, 3.0, 1 visit. Paddy, 5.0, 1 visit, Best',
@@ -75,7 +68,7 @@ it('opens a plot from its column', async () => {
 it('removes the column of a deleted plot', async () => {
   await openComparison([ORCHARD, { name: 'Ridge' }, PADDY]);
 
-  await deletePlot('Ridge');
+  await openAndDeletePlot('Ridge');
 
   expect(screen.getByLabelText('Area. Orchard, 5-0-0 rai. Paddy, 2-1-50 rai')).toBeVisible();
 });
@@ -83,14 +76,14 @@ it('removes the column of a deleted plot', async () => {
 it('shows a message when only one plot remains', async () => {
   await openComparison([ORCHARD, PADDY]);
 
-  await deletePlot('Paddy');
+  await openAndDeletePlot('Paddy');
 
   expect(screen.getByText('Nothing left to compare')).toBeVisible();
 });
 
 it('removes a deleted plot from the selection of the picker', async () => {
   await openComparison([ORCHARD, { name: 'Ridge' }, PADDY]);
-  await deletePlot('Ridge');
+  await openAndDeletePlot('Ridge');
 
   await pressButton('Back');
 

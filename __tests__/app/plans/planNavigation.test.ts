@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { suspendCall } from '../../support/backup/suspendCall';
+import { suspendCall } from '../../support/suspendCall';
 import { createPlanDevice, launchOnPlan, waitForRefresh } from '../../support/plans/planActions';
 import { pressButton, pressControl, simulateEvent } from '../../support/userActions';
 

@@ -1,8 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createLongPlanSeed, createPlanSeed } from '../../support/plans/planFixtures';
 import { renderApp } from '../../support/renderApp';
-import { advanceTime, pressButton, pressControl } from '../../support/userActions';
+import { performAccessibilityAction, pressButton, pressControl } from '../../support/userActions';
 
 async function openNearPlot(seed = createPlanSeed()) {
   await renderApp({ seed });
@@ -71,10 +71,7 @@ describe('removing the plot from a plan', () => {
   it('works with a screen-reader action', async () => {
     await openNearPlot();
 
-    fireEvent(screen.getByRole('button', { name: /^Plan A/ }), 'accessibilityAction', {
-      nativeEvent: { actionName: 'Remove from plan' },
-    });
-    await advanceTime();
+    await performAccessibilityAction('button', /^Plan A/, 'Remove from plan');
     await pressButton('Remove');
 
     expect(screen.getByText('Not in any plan yet.')).toBeVisible();

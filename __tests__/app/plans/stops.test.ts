@@ -17,7 +17,13 @@ import {
   NEAR_PLOT,
 } from '../../support/plans/planFixtures';
 import { getMapProps } from '../../support/TestMap';
-import { advanceTime, pressButton, pressControl, simulateEvent } from '../../support/userActions';
+import {
+  advanceTime,
+  performAccessibilityAction,
+  pressButton,
+  pressControl,
+  simulateEvent,
+} from '../../support/userActions';
 
 async function renderPlan(options?: TestDeviceOptions) {
   const device = await createPlanDevice(options);
@@ -86,10 +92,7 @@ describe('reordering', () => {
   it('moves a stop with a screen-reader action', async () => {
     await renderPlan();
 
-    fireEvent(screen.getByRole('button', { name: /^Stop 1,/ }), 'accessibilityAction', {
-      nativeEvent: { actionName: 'Move down' },
-    });
-    await advanceTime();
+    await performAccessibilityAction('button', /^Stop 1,/, 'Move down');
 
     expect(listStopNames()).toEqual(['Near', 'Far', 'Middle']);
   });
@@ -164,7 +167,7 @@ describe('Add stops', () => {
     expect(screen.getByRole('checkbox')).toHaveAccessibleName(/^Near/);
   });
 
-  it('names the limit in place of selecting a 26th stop', async () => {
+  it('names the limit instead of selecting a 26th stop', async () => {
     await renderPlan({ seed: createLongPlanSeed(24) });
 
     await pressButton('Add stops');

@@ -1,18 +1,14 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createPlanDevice, launchOnPlan, listStopNames } from '../../support/plans/planActions';
 import { renderApp } from '../../support/renderApp';
-import { getMapProps } from '../../support/TestMap';
-import { enterText, pressButton, simulateEvent } from '../../support/userActions';
+import { getMapProps, pressMarker } from '../../support/TestMap';
+import { enterText, openAndDeletePlot, pressButton, pressControl } from '../../support/userActions';
 
 const PLOTS = [
   { name: 'Orchard', lat: 19, lng: 98 },
   { name: 'Hillside', lat: 19, lng: 99 },
 ];
-
-async function openAndDeletePlot(buttonName: RegExp) {
-  for (const name of [buttonName, 'More actions', 'Delete plot', 'Delete']) await pressButton(name);
-}
 
 it('removes the stop from the open plan', async () => {
   await launchOnPlan(await createPlanDevice());
@@ -24,10 +20,8 @@ it('removes the stop from the open plan', async () => {
 
 it('removes the card of the selected pin from the map', async () => {
   await renderApp({ plots: PLOTS });
-  await simulateEvent(() => fireEvent.press(screen.getByLabelText('Map')));
-  const { markers, onMarkerPress } = getMapProps();
-  const marker = markers.find(({ accessibilityLabel }) => accessibilityLabel === 'Orchard');
-  await simulateEvent(() => onMarkerPress(marker.id));
+  await pressControl('radio', 'Map');
+  await pressMarker('Orchard');
 
   await openAndDeletePlot(/^Orchard/);
 

@@ -101,11 +101,19 @@ it.each([
   expect(device.listRows('plots')).toMatchObject([{ status: expectedStatus }]);
 });
 
+it('names the plot when it asks to confirm the deletion', async () => {
+  await renderPlotDetail();
+
+  await pressButton('More actions');
+  await pressButton('Delete plot');
+
+  expect(screen.getByText('Delete “Orchard”?')).toBeVisible();
+});
+
 it('keeps the plot when its deletion is cancelled', async () => {
   const device = await renderPlotDetail();
   await pressButton('More actions');
   await pressButton('Delete plot');
-  expect(screen.getByText('Delete “Orchard”?')).toBeVisible();
 
   await pressButton('Cancel');
 

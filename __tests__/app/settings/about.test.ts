@@ -3,11 +3,10 @@ import { Platform } from 'react-native';
 
 import { renderApp } from '../../support/renderApp';
 import { pressButton, pressControl } from '../../support/userActions';
+import { renderSettings } from '../../support/renderSettings';
 
 it('shows the version of the app', async () => {
-  await renderApp();
-
-  await pressControl('tab', 'Settings');
+  await renderSettings();
 
   expect(screen.getByText('1.0.0')).toBeVisible();
 });
@@ -17,8 +16,7 @@ it('says what the backup of this platform includes', async () => {
     ios: /^An iCloud or computer backup of this phone includes your diary/,
     android: /^Google’s cloud backup leaves your diary out/,
   });
-  await renderApp();
-  await pressControl('tab', 'Settings');
+  await renderSettings();
 
   await pressButton(/^What leaves this phone/);
 

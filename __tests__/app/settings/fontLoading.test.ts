@@ -1,7 +1,8 @@
 import { loadAsync } from 'expo-font';
 
 import { renderApp } from '../../support/renderApp';
-import { pressControl, selectOption } from '../../support/userActions';
+import { selectOption } from '../../support/userActions';
+import { renderSettings } from '../../support/renderSettings';
 
 jest.mock('expo-font', () => ({
   ...jest.requireActual('expo-font'),
@@ -34,8 +35,7 @@ it.each([
 });
 
 it('loads the font of another language when that language is chosen', async () => {
-  await renderApp();
-  await pressControl('tab', 'Settings');
+  await renderSettings();
 
   await selectOption('Language', '日本語');
 

@@ -1,15 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderApp, restartApp } from '../../support/renderApp';
+import { restartApp } from '../../support/renderApp';
 import { enterText, pressButton, pressControl, selectOption } from '../../support/userActions';
+import { renderPlotDetail } from '../../support/renderPlotDetail';
+import { renderSettings } from '../../support/renderSettings';
 
 const ORCHARD = { name: 'Orchard', areaSqM: 8094, price: 2850000, currency: 'THB' };
-
-async function openSettings(options?) {
-  const device = await renderApp(options);
-  await pressControl('tab', 'Settings');
-  return device;
-}
 
 async function selectRegion(name) {
   await pressButton(/^Region,/);
@@ -24,7 +20,7 @@ function listMenuLabels() {
 }
 
 it('shows the defaults of the phone’s region', async () => {
-  await openSettings({ locale: 'en-TH' });
+  await renderSettings({ locale: 'en-TH' });
 
   expect(listMenuLabels()).toEqual([
     'Language, English',
@@ -36,7 +32,7 @@ it('shows the defaults of the phone’s region', async () => {
 });
 
 it('sets the currency, units and calendar with the region', async () => {
-  await openSettings();
+  await renderSettings();
 
   await selectRegion('United States');
 
@@ -50,7 +46,7 @@ it('sets the currency, units and calendar with the region', async () => {
 });
 
 it('keeps each override after a restart', async () => {
-  const device = await openSettings();
+  const device = await renderSettings();
   await selectOption('Area units', 'Tsubo (Japan)');
   await selectOption('Calendar', 'Gregorian');
   await pressButton(/^Currency,/);
@@ -70,7 +66,7 @@ it('keeps each override after a restart', async () => {
 });
 
 it('keeps an override when the current region is picked again', async () => {
-  await openSettings();
+  await renderSettings();
   await selectOption('Calendar', 'Gregorian');
 
   await selectRegion('Thailand');
@@ -79,7 +75,7 @@ it('keeps an override when the current region is picked again', async () => {
 });
 
 it('keeps the calendar when the language changes', async () => {
-  const device = await openSettings({ locale: 'en-US' });
+  const device = await renderSettings({ locale: 'en-US' });
 
   await selectOption('Language', 'ไทย');
 
@@ -90,18 +86,25 @@ it('keeps the calendar when the language changes', async () => {
 });
 
 it('shows a plot in the new units and in its own currency', async () => {
-  const device = await openSettings({ plots: [ORCHARD] });
+  await renderSettings({ plots: [ORCHARD] });
 
   await selectRegion('United States');
   await pressControl('tab', 'Plots');
 
   expect(screen.getByText('2 acres')).toBeVisible();
   expect(screen.getByText('฿2,850,000')).toBeVisible();
+});
+
+it('leaves the stored plot unchanged when the region changes', async () => {
+  const device = await renderSettings({ plots: [ORCHARD] });
+
+  await selectRegion('United States');
+
   expect(device.listRows('plots')).toMatchObject([ORCHARD]);
 });
 
 it('lists the current region first and checks it', async () => {
-  await openSettings();
+  await renderSettings();
 
   await pressButton(/^Region,/);
 
@@ -112,7 +115,7 @@ it('lists the current region first and checks it', async () => {
 });
 
 it('says so when a search has no match', async () => {
-  await openSettings();
+  await renderSettings();
   await pressButton(/^Region,/);
 
   await enterText('Search by name or code', 'Atlantis');
@@ -122,7 +125,7 @@ it('says so when a search has no match', async () => {
 
 describe('after a failed write', () => {
   async function failCalendarChange() {
-    const device = await openSettings();
+    const device = await renderSettings();
     jest.spyOn(device.settingsStore, 'writeSettings').mockRejectedValueOnce(new Error('I/O error'));
     await selectOption('Calendar', 'Gregorian');
     return device;
@@ -147,8 +150,7 @@ describe('after a failed write', () => {
 
 describe('the currency field of a plot', () => {
   async function openCurrencyList(plot) {
-    const device = await renderApp({ plots: [plot] });
-    await pressButton(/^Orchard/);
+    const device = await renderPlotDetail(plot);
     await pressButton('Edit');
     await pressButton(/^Currency,/);
     return device;

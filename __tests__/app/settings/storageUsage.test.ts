@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 
 import { renderApp } from '../../support/renderApp';
 import { pressButton, pressControl, simulateEvent } from '../../support/userActions';
+import { renderSettings } from '../../support/renderSettings';
 
 const PLOTS = [{ name: 'Orchard', photos: ['paddy-1', 'paddy-2'], deedScans: ['deed-page-1'] }];
 
@@ -15,9 +16,7 @@ async function runMutation(mutationFn = async () => {}) {
 }
 
 it('shows the size of each kind of data', async () => {
-  await renderApp({ plots: PLOTS });
-
-  await pressControl('tab', 'Settings');
+  await renderSettings({ plots: PLOTS });
 
   expect(screen.getByText('Photos 200 KB')).toBeVisible();
   expect(screen.getByText('Deeds 100 KB')).toBeVisible();
@@ -25,8 +24,7 @@ it('shows the size of each kind of data', async () => {
 });
 
 it('measures again on return to Settings', async () => {
-  const device = await renderApp({ plots: PLOTS });
-  await pressControl('tab', 'Settings');
+  const device = await renderSettings({ plots: PLOTS });
   await pressControl('tab', 'Plots');
   device.files.clear();
 
@@ -36,8 +34,7 @@ it('measures again on return to Settings', async () => {
 });
 
 it('measures again after a write while Settings has the focus', async () => {
-  const device = await renderApp({ plots: PLOTS });
-  await pressControl('tab', 'Settings');
+  const device = await renderSettings({ plots: PLOTS });
 
   await runMutation(async () => device.files.clear());
 
@@ -45,8 +42,7 @@ it('measures again after a write while Settings has the focus', async () => {
 });
 
 it('does not scan while another screen has the focus', async () => {
-  const device = await renderApp();
-  await pressControl('tab', 'Settings');
+  const device = await renderSettings();
   await pressControl('tab', 'Plots');
   const getDirectorySizeBytes = jest.spyOn(device.fileStore, 'getDirectorySizeBytes');
 
@@ -56,8 +52,7 @@ it('does not scan while another screen has the focus', async () => {
 });
 
 it('completes a write without waiting for the scan', async () => {
-  const device = await renderApp();
-  await pressControl('tab', 'Settings');
+  const device = await renderSettings();
   jest.spyOn(device.fileStore, 'getDirectorySizeBytes').mockReturnValue(new Promise(() => {}));
 
   expect(await runMutation()).toBe('success');

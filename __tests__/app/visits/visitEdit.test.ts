@@ -1,7 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { renderPlotDetail } from '../../support/renderPlotDetail';
-import { enterText, pressButton, pressControl, simulateEvent } from '../../support/userActions';
+import {
+  enterText,
+  performAccessibilityAction,
+  pressButton,
+  pressControl,
+} from '../../support/userActions';
 
 async function openVisit() {
   const device = await renderPlotDetail({
@@ -61,9 +66,7 @@ it('lets a screen reader adjust the rating', async () => {
   await openVisit();
   const stars = screen.getByRole('adjustable', { name: 'Rating' });
 
-  await simulateEvent(() =>
-    fireEvent(stars, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } }),
-  );
+  await performAccessibilityAction('adjustable', 'Rating', 'increment');
 
   expect(stars).toHaveAccessibilityValue({ text: 'Rated 4 out of 5' });
 });

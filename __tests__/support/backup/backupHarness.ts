@@ -25,7 +25,7 @@ export const TASK_OPTIONS = {
   onProgress: (_percent: number) => {},
 };
 
-export async function readFileBytes({ fileStore }: TestDevice, uri: string) {
+async function readFileBytes({ fileStore }: TestDevice, uri: string) {
   const reader = await fileStore.openReader(uri);
   return reader.readBytes(0, reader.sizeBytes);
 }

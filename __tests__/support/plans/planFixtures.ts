@@ -10,7 +10,7 @@ export const USER_POSITION = { lat: 18.88712, lng: 98.95645 };
 export const NEAR_PLOT = { id: 'near', name: 'Near', lat: 18.92, lng: 98.95 };
 export const MIDDLE_PLOT = { id: 'middle', name: 'Middle', lat: 19, lng: 98.95 };
 export const FAR_PLOT = { id: 'far', name: 'Far', lat: 19.1, lng: 98.95 };
-export const UNLOCATED_PLOT = { id: 'unlocated', name: 'Unlocated' };
+const UNLOCATED_PLOT = { id: 'unlocated', name: 'Unlocated' };
 
 /** By default, `plan-1` is "Plan A", with the stops Far, Near and Middle and no stored route. */
 export function createPlanSeed(

@@ -1,14 +1,14 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { renderApp } from '@/__tests__/support/renderApp';
 import { getMapProps } from '@/__tests__/support/TestMap';
 import {
-  advanceTime,
   enterText,
   pressButton,
   pressControl,
   simulateEvent,
 } from '@/__tests__/support/userActions';
+import { findMarker, pressMarker } from '../../../support/TestMap';
 
 const SEARCH_LABEL = 'Search names and notes';
 const TERRACE = { name: 'Rice terrace', lat: 19, lng: 98 };
@@ -16,20 +16,11 @@ const HILLSIDE = { name: 'Hillside', status: 'draft', lat: 19, lng: 99 };
 
 async function openMap(options = {}) {
   await renderApp({ plots: [TERRACE, HILLSIDE], ...options });
-  fireEvent.press(screen.getByLabelText('Map'));
-  await advanceTime();
-}
-
-function findMarker(label) {
-  return getMapProps().markers.find(({ accessibilityLabel }) => accessibilityLabel === label);
-}
-
-function pressMarker(label) {
-  return simulateEvent(() => getMapProps().onMarkerPress(findMarker(label).id));
+  await pressControl('radio', 'Map');
 }
 
 describe('pins', () => {
-  it('tells a draft from a visited plot', async () => {
+  it('distinguishes a draft from a visited plot', async () => {
     await openMap();
 
     expect(findMarker('Rice terrace').kind).toBe('plot');
