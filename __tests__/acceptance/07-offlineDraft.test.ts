@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { SHORT_LINK } from '../support/links';
 import { renderApp } from '../support/renderApp';
 import { enterText, pressButton, simulateEvent } from '../support/userActions';
-import { SHORT_LINK } from '../support/links';
 
 async function saveShortLinkOffline() {
   const device = await renderApp({ network: 'offline' });

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { View } from 'react-native';
 
 import type { MapProps } from '@/core/dependencies/map';
+
 import { simulateEvent } from './userActions';
 
 /** Draws nothing. A test reads its props and calls its handlers through `getMapProps`. */

@@ -7,11 +7,11 @@ import { Screen } from '@/components/screen/Screen';
 import { StackHeader } from '@/components/screen/StackHeader';
 import { QueryFallback } from '@/components/states/QueryFallback';
 import { MIN_COMPARED_PLOT_COUNT } from '@/core/compare/comparePlots';
+import { useSharePlots } from '@/hooks/useSharePlots';
 
 import { Comparison } from './components/Comparison';
 import { TooFewPlotsView } from './components/TooFewPlotsView';
 import { useComparedPlots } from './hooks/useComparedPlots';
-import { useSharePlots } from '@/hooks/useSharePlots';
 
 const PLACEHOLDER_HEIGHTS = [140, 480];
 

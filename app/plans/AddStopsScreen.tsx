@@ -8,11 +8,11 @@ import { StackHeader } from '@/components/screen/StackHeader';
 import { MessageView } from '@/components/states/MessageView';
 import { QueryFallback } from '@/components/states/QueryFallback';
 import { listPlotIds } from '@/core/plans/planDetail';
+import { filterPlots } from '@/core/plots/filterPlots';
 import { usePlots } from '@/hooks/usePlots';
 
 import { StopPicker } from './components/StopPicker';
 import { usePlan } from './hooks/usePlans';
-import { filterPlots } from '@/core/plots/filterPlots';
 
 const PLACEHOLDER_HEIGHTS = [50, 80, 80, 80, 80];
 

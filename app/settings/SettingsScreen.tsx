@@ -4,6 +4,7 @@ import { ScrollView } from 'react-native';
 
 import { BackupRows } from '@/app/backup/BackupRows';
 import { Card, RowDivider } from '@/components/Card';
+import { ErrorBanner } from '@/components/ErrorBanner';
 import { PageContent } from '@/components/screen/PageContent';
 import { Screen } from '@/components/screen/Screen';
 import { TabHeader } from '@/components/screen/TabHeader';
@@ -15,7 +16,6 @@ import type { Settings } from '@/core/settings/settings';
 import { AboutCard } from './components/AboutCard';
 import { LocaleCard } from './components/LocaleCard';
 import { StorageSummary } from './components/StorageSummary';
-import { ErrorBanner } from '@/components/ErrorBanner';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();

@@ -6,11 +6,11 @@ import { SPACING } from '@/constants/layout';
 import { getLineHeight } from '@/constants/typography';
 import type { PlotSummary } from '@/core/plots/plot';
 import { useIsLargeText } from '@/hooks/useFontScale';
+import { formatPlotName } from '@/locales/formatPlotName';
 
 import { AverageRating } from '../rating/AverageRating';
 import { Typography } from '../Typography';
 import { StatusBadge } from './StatusBadge';
-import { formatPlotName } from '@/locales/formatPlotName';
 
 interface PlotTitleProps {
   plot: PlotSummary;

@@ -13,6 +13,7 @@ import { suspendCall } from '@/__tests__/support/suspendCall';
 import { pressButton, pressControl, simulateEvent } from '@/__tests__/support/userActions';
 import { StorageFullError } from '@/core/storage/StorageFullError';
 import { createI18n } from '@/locales/createI18n';
+
 import { renderSettings } from '../../support/renderSettings';
 
 const ARCHIVE = readBackupFixture();

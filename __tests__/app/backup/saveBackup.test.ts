@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
 import { createSmallSeed } from '@/__tests__/support/backup/createSmallSeed';
-import { suspendCall } from '@/__tests__/support/suspendCall';
 import { renderApp, restartApp } from '@/__tests__/support/renderApp';
+import { suspendCall } from '@/__tests__/support/suspendCall';
 import {
   advanceTime,
   pressButton,

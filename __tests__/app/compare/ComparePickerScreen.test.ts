@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import type { PlotOutline } from '@/dev/seeds/buildSeed';
 
 import { togglePlots } from '../../support/comparePlots';
 import { renderApp } from '../../support/renderApp';
 import { pressButton } from '../../support/userActions';
-import { Keyboard } from 'react-native';
 
 const PLOTS = ['Orchard', 'Paddy', 'Meadow', 'Ridge', 'Valley'].map((name) => ({ name }));
 const ARCHIVED_PLOT = { name: 'Quarry', status: 'archived' } as const;

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import { PLACE_LINK } from '../../support/links';
 import { renderApp, restartApp } from '../../support/renderApp';
 import { enterText, pressButton, pressControl, simulateEvent } from '../../support/userActions';
-import { Keyboard } from 'react-native';
 
 async function openPasteLink(clipboardText: string | Promise<string>) {
   const device = await renderApp();

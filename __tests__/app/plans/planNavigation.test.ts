@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { suspendCall } from '../../support/suspendCall';
 import { createPlanDevice, launchOnPlan, waitForRefresh } from '../../support/plans/planActions';
+import { suspendCall } from '../../support/suspendCall';
 import { pressButton, pressControl, simulateEvent } from '../../support/userActions';
 
 async function renderPlan() {

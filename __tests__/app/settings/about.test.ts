@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { renderApp } from '../../support/renderApp';
-import { pressButton, pressControl } from '../../support/userActions';
 import { renderSettings } from '../../support/renderSettings';
+import { pressButton, pressControl } from '../../support/userActions';
 
 it('shows the version of the app', async () => {
   await renderSettings();

@@ -1,8 +1,8 @@
 import { loadAsync } from 'expo-font';
 
 import { renderApp } from '../../support/renderApp';
-import { selectOption } from '../../support/userActions';
 import { renderSettings } from '../../support/renderSettings';
+import { selectOption } from '../../support/userActions';
 
 jest.mock('expo-font', () => ({
   ...jest.requireActual('expo-font'),

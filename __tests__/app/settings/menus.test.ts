@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { restartApp } from '../../support/renderApp';
-import { enterText, pressButton, pressControl, selectOption } from '../../support/userActions';
 import { renderPlotDetail } from '../../support/renderPlotDetail';
 import { renderSettings } from '../../support/renderSettings';
+import { enterText, pressButton, pressControl, selectOption } from '../../support/userActions';
 
 const ORCHARD = { name: 'Orchard', areaSqM: 8094, price: 2850000, currency: 'THB' };
 

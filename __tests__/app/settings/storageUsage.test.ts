@@ -2,8 +2,8 @@ import { MutationObserver, QueryClientProvider } from '@tanstack/react-query';
 import { screen } from '@testing-library/react-native';
 
 import { renderApp } from '../../support/renderApp';
-import { pressButton, pressControl, simulateEvent } from '../../support/userActions';
 import { renderSettings } from '../../support/renderSettings';
+import { pressButton, pressControl, simulateEvent } from '../../support/userActions';
 
 const PLOTS = [{ name: 'Orchard', photos: ['paddy-1', 'paddy-2'], deedScans: ['deed-page-1'] }];
 

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { joinDetails } from '@/core/text/joinDetails';
+import { formatPlotName } from '@/locales/formatPlotName';
 
 import type { ComparisonRow } from '../hooks/useComparisonRows';
-import { formatPlotName } from '@/locales/formatPlotName';
 
 interface AttributeRowProps {
   row: ComparisonRow;

@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { useDependencies } from '@/context/DependenciesContext';
 import { useShowSnackbar } from '@/context/SnackbarContext';
 import type { Clipboard } from '@/core/dependencies/system';
-import { Keyboard } from 'react-native';
 
 interface ClipboardText {
   clipboardText: string;

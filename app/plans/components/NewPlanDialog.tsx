@@ -3,12 +3,12 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DateField } from '@/components/fields/DateField';
+import { Dialog } from '@/components/overlays/Dialog';
 import { useServices } from '@/context/ServicesContext';
 import type { LocalDate } from '@/core/calendar/localDate';
 import type { PlanDetail } from '@/core/plans/planDetail';
 
 import { PlanNameForm } from './PlanNameForm';
-import { Dialog } from '@/components/overlays/Dialog';
 
 interface NewPlanDialogProps {
   /** The existing plans, whose names the default name avoids. */

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useStackNavigation } from '@/app/navigation/routes';
 import type { SheetAction } from '@/components/overlays/ActionSheet';
 import { ConfirmDialog } from '@/components/overlays/ConfirmDialog';
+import { MenuButton } from '@/components/overlays/MenuButton';
 import { useServices } from '@/context/ServicesContext';
 import type { PlanDetail } from '@/core/plans/planDetail';
 import { useAction } from '@/hooks/useAction';
@@ -11,7 +12,6 @@ import { useDisclosure } from '@/hooks/useDisclosure';
 
 import { PlanDateSheet } from './PlanDateSheet';
 import { RenamePlanDialog } from './RenamePlanDialog';
-import { MenuButton } from '@/components/overlays/MenuButton';
 
 interface PlanMenuButtonProps {
   plan: PlanDetail;

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ErrorBanner } from '@/components/ErrorBanner';
 import { Section } from '@/components/Section';
 import { Typography } from '@/components/Typography';
 import { sortPlans } from '@/core/plans/planSchedule';
@@ -9,7 +10,6 @@ import type { PlotDetail } from '@/core/plots/plot';
 import { PlotPlanRow } from './PlotPlanRow';
 import { usePlotPlans } from '../hooks/usePlans';
 import { useToday } from '../hooks/useToday';
-import { ErrorBanner } from '@/components/ErrorBanner';
 
 interface PlotPlansSectionProps {
   plot: PlotDetail;

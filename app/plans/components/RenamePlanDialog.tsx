@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Dialog } from '@/components/overlays/Dialog';
 import { useServices } from '@/context/ServicesContext';
 import type { PlanDetail } from '@/core/plans/planDetail';
 
 import { PlanNameForm } from './PlanNameForm';
-import { Dialog } from '@/components/overlays/Dialog';
 
 interface RenamePlanDialogProps {
   plan: PlanDetail;

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { Touchable } from '@/components/Touchable';
 import { Typography } from '@/components/Typography';
+import { OPENSTREETMAP_COPYRIGHT_URL, OSRM_URL } from '@/constants/creditUrls';
 import { MIN_TOUCH_TARGET, SPACING } from '@/constants/layout';
 import { useOpenUrl } from '@/hooks/useOpenUrl';
-import { OPENSTREETMAP_COPYRIGHT_URL, OSRM_URL } from '@/constants/creditUrls';
 
 /** The usage policy of the public OSRM server requires these three links. */
 const CREDIT_LINKS = [

@@ -5,8 +5,8 @@ import { ScrollView, View } from 'react-native';
 import { RowDivider } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
 import { BottomSheet } from '@/components/overlays/BottomSheet';
-import { useOpenUrl } from '@/hooks/useOpenUrl';
 import { OPENSTREETMAP_COPYRIGHT_URL, OSRM_URL } from '@/constants/creditUrls';
+import { useOpenUrl } from '@/hooks/useOpenUrl';
 
 const CREDITS = [
   { subject: 'routing', name: 'OSRM', url: OSRM_URL },

@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ErrorBanner } from '@/components/ErrorBanner';
 import { Typography } from '@/components/Typography';
 import { SPACING } from '@/constants/layout';
 import { useFormatters } from '@/context/LocaleContext';
 import { useDiaryTheme } from '@/context/ThemeContext';
 
 import { useStorageUsage } from '../hooks/useStorageUsage';
-import { ErrorBanner } from '@/components/ErrorBanner';
 
 const BAR_HEIGHT = 10;
 const SEGMENT_GAP = 2;

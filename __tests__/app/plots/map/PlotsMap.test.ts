@@ -1,14 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { renderApp } from '@/__tests__/support/renderApp';
-import { getMapProps } from '@/__tests__/support/TestMap';
+import { getMapProps, findMarker, pressMarker } from '@/__tests__/support/TestMap';
 import {
   enterText,
   pressButton,
   pressControl,
   simulateEvent,
 } from '@/__tests__/support/userActions';
-import { findMarker, pressMarker } from '../../../support/TestMap';
 
 const SEARCH_LABEL = 'Search names and notes';
 const TERRACE = { name: 'Rice terrace', lat: 19, lng: 98 };

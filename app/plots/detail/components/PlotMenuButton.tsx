@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useSharePlots } from '@/hooks/useSharePlots';
 import { useStackNavigation } from '@/app/navigation/routes';
 import type { SheetAction } from '@/components/overlays/ActionSheet';
 import { ConfirmDialog } from '@/components/overlays/ConfirmDialog';
+import { MenuButton } from '@/components/overlays/MenuButton';
 import { useServices } from '@/context/ServicesContext';
 import type { PlotDetail } from '@/core/plots/plot';
 import { useAction } from '@/hooks/useAction';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { usePlotTexts } from '@/hooks/usePlotTexts';
-import { MenuButton } from '@/components/overlays/MenuButton';
+import { useSharePlots } from '@/hooks/useSharePlots';
 
 interface PlotMenuButtonProps {
   plot: PlotDetail;
