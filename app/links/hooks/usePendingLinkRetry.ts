@@ -1,18 +1,17 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import { useDependencies } from '@/context/DependenciesContext';
 import { useServices } from '@/context/ServicesContext';
 import { useObservable } from '@/hooks/useObservable';
+import { useQueryCacheValue } from '@/hooks/useQueryCacheValue';
 
 /** Lets the first screen draw its data before any request starts. */
 const RETRY_DELAY_MS = 300;
 
 function useHasLoadedFirstScreen(): boolean {
-  const queryCache = useQueryClient().getQueryCache();
-  return useSyncExternalStore(
-    (listener) => queryCache.subscribe(listener),
-    () => queryCache.getAll().some(({ state }) => state.status === 'success'),
+  return useQueryCacheValue((queryCache) =>
+    queryCache.getAll().some(({ state }) => state.status === 'success'),
   );
 }
 

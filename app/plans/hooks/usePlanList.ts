@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
-import { useSyncExternalStore } from 'react';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { useServices } from '@/context/ServicesContext';
 import type { PlanDetail } from '@/core/plans/planDetail';
+import { useQueryCacheValue } from '@/hooks/useQueryCacheValue';
 
 const QUERY_KEY = ['planList'];
 
@@ -17,11 +17,9 @@ function removeRoadRoutes(plans: PlanDetail[]): PlanDetail[] {
  */
 export function usePlanList(): UseQueryResult<PlanDetail[]> {
   const { planService } = useServices();
-  const queryClient = useQueryClient();
   // The query's own `isStale` is false while it is disabled.
-  const isInvalidated = useSyncExternalStore(
-    (onChange) => queryClient.getQueryCache().subscribe(onChange),
-    () => queryClient.getQueryState(QUERY_KEY)?.isInvalidated ?? false,
+  const isInvalidated = useQueryCacheValue(
+    (queryCache) => queryCache.find({ queryKey: QUERY_KEY })?.state.isInvalidated ?? false,
   );
 
   return useQuery({
