@@ -91,6 +91,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: SPACING.md,
+    rowGap: SPACING.xs,
   },
   labels: { maxWidth: '100%' },
 });
