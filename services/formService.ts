@@ -14,14 +14,19 @@ export interface FormService {
 }
 
 export function createFormService(context: ServiceContext): FormService {
+  let latestForm: UnfinishedForm | null = null;
+
   return {
     listUnfinishedForms: () => context.database.runQuery(formRepository.listForms),
 
-    storeForm: (form, removedImages = []) =>
-      runDeletingTransaction(context, async (sql) => {
-        await formRepository.upsertForm(sql, form);
+    storeForm(form, removedImages = []) {
+      latestForm = form;
+      return runDeletingTransaction(context, async (sql) => {
+        // Typing can outpace the write queue, so each write stores the newest state.
+        await formRepository.upsertForm(sql, latestForm?.id === form.id ? latestForm : form);
         return removedImages.map((image) => image.filePath);
-      }),
+      });
+    },
 
     discardForm: (form) =>
       runDeletingTransaction(context, async (sql) => {
