@@ -11,7 +11,7 @@ const TRAILING_PUNCTUATION = '.,;:!?\'"`*|\\([]{}';
 
 /** Removes the text and punctuation that follow a URL without a space. */
 export function trimLinkText(text: string): string {
-  const shortLinkText = trimPunctuation(truncateAt(text, NON_TOKEN_REGEX));
+  const shortLinkText = trimPunctuation(truncateAtMatch(text, NON_TOKEN_REGEX));
   const shortLinkUrl = URL.parse(shortLinkText);
   if (shortLinkUrl && isShortLink(shortLinkUrl)) return shortLinkText;
 
@@ -24,8 +24,8 @@ export function trimLinkText(text: string): string {
  */
 function trimAdjacentText(text: string): string {
   const prefix = URL_SYNTAX_PREFIX_REGEX.exec(text)?.[0] ?? '';
-  const suffix = truncateAt(text.slice(prefix.length), SENTENCE_PUNCTUATION_REGEX);
-  const truncatedText = prefix + truncateAt(suffix, NON_ASCII_REGEX);
+  const suffix = truncateAtMatch(text.slice(prefix.length), SENTENCE_PUNCTUATION_REGEX);
+  const truncatedText = prefix + truncateAtMatch(suffix, NON_ASCII_REGEX);
   return VALUE_START_REGEX.test(truncatedText) ? prefix + suffix : truncatedText;
 }
 
@@ -40,7 +40,7 @@ function trimPunctuation(text: string): string {
   return text.slice(0, endIndex);
 }
 
-function truncateAt(text: string, pattern: RegExp): string {
+function truncateAtMatch(text: string, pattern: RegExp): string {
   const index = text.search(pattern);
   return index === -1 ? text : text.slice(0, index);
 }

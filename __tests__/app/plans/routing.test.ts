@@ -170,6 +170,14 @@ describe('the automatic refresh', () => {
   });
 });
 
+it('estimates the first leg of a past plan that is ordered from here offline', async () => {
+  await launchWithStub({ seed: createPlanSeed({ plannedFor: '2027-01-05' }), network: 'offline' });
+
+  await pressButton('Order from here');
+
+  expect(listStopLabels()[0]).toMatch(/km, estimate$/);
+});
+
 it('keeps the times of a stored route offline', async () => {
   const { device } = await launchWithStub();
 

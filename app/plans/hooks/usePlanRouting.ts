@@ -39,7 +39,9 @@ export function usePlanRouting(plan: PlanDetail, isDragging: boolean): PlanRouti
   const isFocused = useIsFocused();
   const isPast = isPastPlan(plan, useToday());
   const position = usePosition();
-  const origin = isPast ? null : position;
+  const [requestedOrigin, setRequestedOrigin] = useState<Coordinates | null>(null);
+  // A past plan starts from the user's position only after Order from here.
+  const origin = isPast ? requestedOrigin : position;
   const route = useMemo(() => getCurrentRoute(plan, origin), [plan, origin]);
 
   const [failedRouteKey, setFailedRouteKey] = useState<string | null>(null);
@@ -47,6 +49,7 @@ export function usePlanRouting(plan: PlanDetail, isDragging: boolean): PlanRouti
   useEffect(() => dependencies.isOnline.subscribe(() => setFailedRouteKey(null)), [dependencies]);
 
   function recordResult(resultPlan: PlanDetail, requestOrigin: Coordinates | null): void {
+    setRequestedOrigin(requestOrigin);
     setFailedRouteKey(needsRouteRefresh(resultPlan, requestOrigin) ? resultPlan.routeKey : null);
   }
 
